@@ -1,0 +1,22 @@
+const { withAndroidManifest } = require('expo/config-plugins');
+
+const PERMISSION_NAME = 'android.permission.WRITE_EXTERNAL_STORAGE';
+
+function limitPermission(config) {
+  const { manifest } = config.modResults;
+  const otherPermissions = manifest['uses-permission'].filter(
+    (permission) => permission.$['android:name'] !== PERMISSION_NAME,
+  );
+  const attributes = {
+    'android:name': PERMISSION_NAME,
+    'android:maxSdkVersion': '28',
+    'tools:replace': 'android:maxSdkVersion',
+  };
+  manifest['uses-permission'] = [...otherPermissions, { $: attributes }];
+  return config;
+}
+
+/** Limits the storage permission to Android 9 and earlier, where expo-image-picker's camera requires it. */
+module.exports = function withLegacyCameraStorage(config) {
+  return withAndroidManifest(config, limitPermission);
+};
