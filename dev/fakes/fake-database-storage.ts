@@ -18,15 +18,13 @@ export class FakeDatabaseStorage implements DatabaseStorage {
 
   /** An earlier connection to `name` ends as it does when the process is killed. */
   openDatabase(name: string): Database {
-    if (this.files.has(name)) {
-      // sql.js reconnects on export, which resets the pragmas and rolls back an open transaction.
-      this.exportDatabase(name);
-    } else {
-      this.files.set(name, { engine: new this.sqlJs.Database() });
-    }
-    const file = this.getFile(name);
-    file.connection = new FakeDatabase(file.engine, this.disk);
-    return file.connection;
+    const content = this.files.has(name) ? this.exportDatabase(name) : undefined;
+    this.deleteDatabase(name);
+    // A new engine has the default pragmas.
+    const engine = new this.sqlJs.Database(content);
+    const connection = new FakeDatabase(engine, this.disk);
+    this.files.set(name, { engine, connection });
+    return connection;
   }
 
   hasDatabase(name: string): boolean {
@@ -57,10 +55,19 @@ export class FakeDatabaseStorage implements DatabaseStorage {
     return connection;
   }
 
+  /** Ends every connection, as the end of the process does. */
+  closeConnections(): void {
+    for (const { connection } of this.files.values()) {
+      if (connection?.isOpen) connection.closeSync();
+    }
+  }
+
   /** Returns the committed content as an SQLite file, and ends an open connection. */
   exportDatabase(name: string): Uint8Array {
     const { engine, connection } = this.getFile(name);
     if (connection?.isOpen) connection.closeSync();
+    // The savepoint starts a transaction unless one is open, so the rollback is valid in both cases.
+    engine.exec('SAVEPOINT before_export; ROLLBACK');
     return engine.export();
   }
 

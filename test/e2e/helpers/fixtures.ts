@@ -1,0 +1,55 @@
+import { test as baseTest, expect } from '@playwright/test';
+import type { i18n } from 'i18next';
+import { createI18n } from '@/i18n/create-i18n';
+import type { PreviewOptions } from '../../../dev/preview/options';
+import { Phone } from './phone';
+
+export interface PreviewTestOptions {
+  /** The query parameters of every scenario in a project. */
+  previewOptions: Partial<PreviewOptions>;
+}
+
+interface PreviewFixtures {
+  /** Resolves when the app has started on all three phones. */
+  openScenario(
+    scenario: PreviewOptions['scenario'],
+    options?: Partial<PreviewOptions>,
+  ): Promise<[Phone, Phone, Phone]>;
+  /** Translates into the project's language. */
+  t: i18n['t'];
+  /** A test fails unless this ends empty, so one that provokes an error removes it. */
+  consoleErrors: string[];
+}
+
+export const test = baseTest.extend<PreviewTestOptions & PreviewFixtures>({
+  previewOptions: [{}, { option: true }],
+
+  t: ({ previewOptions }, provide) => provide(createI18n([previewOptions.language ?? 'en']).t),
+
+  consoleErrors: [
+    async ({ page }, provide) => {
+      const errors: string[] = [];
+      page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+      page.on('console', (message) => {
+        if (message.type() === 'error') errors.push(message.text());
+      });
+      await provide(errors);
+      expect(errors, 'console errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  openScenario: async ({ page, previewOptions }, provide) => {
+    // Against `npm run dev`, a file saved during a test would otherwise reload the app.
+    await page.routeWebSocket(/\/(hot|message)\b/, () => {});
+    await provide(async (scenario, options) => {
+      const parameters = Object.entries({ ...previewOptions, ...options, scenario });
+      await page.goto(`/?${new URLSearchParams(parameters.map(([name, value]) => [name, String(value)]))}`);
+      const phones: [Phone, Phone, Phone] = [new Phone(page, 1), new Phone(page, 2), new Phone(page, 3)];
+      await Promise.all(phones.map((phone) => phone.waitUntilStarted()));
+      return phones;
+    });
+  },
+});
+
+export { expect };
