@@ -14,13 +14,13 @@ export const MAX_SEND_BYTES = 32_768;
 export const MAX_FRAME_BYTES = 65_535;
 
 /**
- * Waiting records share a frame up to this size. Ten texts then share one AES call and 18 bytes of
+ * Waiting packets share a frame up to this size. Ten texts then share one AES call and 18 bytes of
  * overhead, and the first of them waits only about 30 ms for the others on a 100 kB/s link.
  */
-export const RECORD_BATCH_BYTES = 3_072;
+export const PACKET_BATCH_BYTES = 3_072;
 
-/** Bounds the memory that a stranger can occupy. It must hold the batch that starts with `accept`. */
-export const MAX_UNACCEPTED_FRAME_BYTES = 4_096;
+/** Bounds the memory that a stranger can occupy. The largest such frame is an invite, at 276 bytes. */
+export const MAX_UNACCEPTED_FRAME_BYTES = 512;
 
 /** Incoming connections that are not accepted yet. Each handshake costs about 100 ms of CPU time. */
 export const MAX_UNACCEPTED_CONNECTIONS = 8;

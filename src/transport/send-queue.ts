@@ -1,10 +1,11 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
-import { RECORD_BATCH_BYTES } from './constants';
+import { PACKET_BATCH_BYTES } from './constants';
 import { encodeRecord, type TransportRecord } from './records';
 
 interface QueueEntry {
   bytes: Uint8Array;
+  isPacket: boolean;
   resolve(): void;
   reject(error: unknown): void;
 }
@@ -24,7 +25,7 @@ export class SendQueue {
     const bytes = encodeRecord(record);
     return new Promise((resolve, reject) => {
       const entries = record.type === 'chunk' ? this.chunkEntries : this.priorityEntries;
-      entries.push({ bytes, resolve, reject });
+      entries.push({ bytes, isPacket: record.type === 'packet', resolve, reject });
       if (!this.isWriting) void this.writeBatches();
     });
   }
@@ -52,12 +53,15 @@ export class SendQueue {
   }
 
   private takeBatch(): QueueEntry[] {
-    if (this.priorityEntries.length === 0) return this.chunkEntries.splice(0, 1);
+    const firstEntry = this.priorityEntries[0];
+    if (!firstEntry) return this.chunkEntries.splice(0, 1);
+    // An `accept` travels alone, because the peer cannot send until it has read the whole frame.
+    if (!firstEntry.isPacket) return this.priorityEntries.splice(0, 1);
     let entryCount = 0;
     let byteCount = 0;
     for (const entry of this.priorityEntries) {
       byteCount += entry.bytes.length;
-      if (entryCount > 0 && byteCount > RECORD_BATCH_BYTES) break;
+      if (entryCount > 0 && byteCount > PACKET_BATCH_BYTES) break;
       entryCount += 1;
     }
     return this.priorityEntries.splice(0, entryCount);

@@ -1,22 +1,16 @@
-/** Why this device cannot find or reach peers; `ready` when it can. */
-export type NearbyAvailability =
-  | 'ready'
-  | 'permissionDenied'
-  | 'wifiOff'
-  | 'bluetoothOff'
-  | 'locationOff'
-  | 'playServicesMissing'
-  | 'failed';
+import type { Availability } from '@/transport/availability';
+
+export type NearbyAvailability = Availability;
 
 export type PeerStatus =
   /** Discovered, with no connection and no attempt in progress. */
   | 'available'
-  /** An automatic invite is in progress. */
+  /** An automatic invite is in progress, or waits for its retry. */
   | 'connecting'
   /** An invite that the user tapped is in progress. */
   | 'inviting'
   | 'connected'
-  /** The three results of an invite that formed no session. The peer can be invited again. */
+  /** The three results of a tapped invite that formed no session. The peer can be invited again. */
   | 'declined'
   | 'noAnswer'
   | 'connectionFailed';
