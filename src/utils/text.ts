@@ -2,6 +2,9 @@ import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 const textEncoder = new TextEncoder();
 
+/** Each term is one SQL condition, and SQLite limits the depth of an expression. */
+const MAX_SEARCH_TERMS = 100;
+
 /** Control characters, and the bidirectional embedding, override and isolate characters. */
 const UNSAFE_CHARACTERS = /[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
 const EMOJI_START = /^(?:\p{Extended_Pictographic}|\p{Regional_Indicator}{2}|[#*0-9]\uFE0F?\u20E3)/u;
@@ -26,12 +29,14 @@ export function truncateToBytes(text: string, maxBytes: number): string {
   return prefix;
 }
 
+/** Trims `text` and removes NUL and lone surrogates, which SQLite cannot store as text. */
+export function sanitizeText(text: string): string {
+  return text.replace(/[\0\p{Cs}]/gu, '').trim();
+}
+
 /** Returns `text` as one trimmed line that cannot change the direction of adjacent text. */
 export function sanitizeLine(text: string): string {
-  return text
-    .replace(/[\t\r\n\u2028\u2029]+/g, ' ')
-    .replace(UNSAFE_CHARACTERS, '')
-    .trim();
+  return sanitizeText(text.replace(/[\t\r\n\u2028\u2029]+/g, ' ').replace(UNSAFE_CHARACTERS, ''));
 }
 
 export function hasVisibleCharacter(text: string): boolean {
@@ -51,4 +56,10 @@ export function foldForSearch(text: string): string {
     .replaceAll('ı', 'i')
     .replaceAll('ς', 'σ')
     .replaceAll('ß', 'ss');
+}
+
+/** Returns the distinct folded words of `query`. */
+export function splitSearchTerms(query: string): string[] {
+  const words = foldForSearch(sanitizeText(query)).match(/\S+/g) ?? [];
+  return [...new Set(words)].slice(0, MAX_SEARCH_TERMS);
 }
