@@ -1,0 +1,63 @@
+import type { Database } from '@/platform/interfaces';
+import { type ChatEnvelope, getTargetMessageId } from '@/protocol/envelope';
+import { countUtf8Bytes } from '@/utils/text';
+
+import { getJsonRow, getJsonRows } from './sql';
+
+interface DeferredUsage {
+  envelopeCount: number;
+  byteCount: number;
+}
+
+const SELECT_DEFERRED = 'SELECT envelope AS json FROM deferred_envelopes';
+
+export function hasReceivedEnvelope(database: Database, envelopeId: string): boolean {
+  return database.getFirstSync('SELECT 1 FROM received_envelopes WHERE id = ?', [envelopeId]) !== null;
+}
+
+export function insertReceivedEnvelope(database: Database, envelopeId: string): void {
+  database.runSync('INSERT OR IGNORE INTO received_envelopes (id) VALUES (?)', [envelopeId]);
+}
+
+export function insertDeferredEnvelope(database: Database, envelope: ChatEnvelope): void {
+  const json = JSON.stringify(envelope);
+  database.runSync(
+    'INSERT INTO deferred_envelopes (id, chatId, senderId, messageId, byteLength, envelope) VALUES (?, ?, ?, ?, ?, ?)',
+    [envelope.id, envelope.chatId, envelope.from, getTargetMessageId(envelope), countUtf8Bytes(json), json],
+  );
+}
+
+export function getDeferredEnvelope(database: Database, envelopeId: string): ChatEnvelope | null {
+  return getJsonRow<ChatEnvelope>(database, `${SELECT_DEFERRED} WHERE id = ?`, [envelopeId]);
+}
+
+/** Returns the deferred envelopes of the chat in arrival order. */
+export function listDeferredEnvelopes(database: Database, chatId: string): ChatEnvelope[] {
+  return getJsonRows<ChatEnvelope>(database, `${SELECT_DEFERRED} WHERE chatId = ? ORDER BY sequenceNumber`, [
+    chatId,
+  ]);
+}
+
+/** Returns the deferred envelopes that create or change the message. */
+export function listDeferredMessageEnvelopes(
+  database: Database,
+  chatId: string,
+  messageId: string,
+): ChatEnvelope[] {
+  return getJsonRows<ChatEnvelope>(database, `${SELECT_DEFERRED} WHERE chatId = ? AND messageId = ?`, [
+    chatId,
+    messageId,
+  ]);
+}
+
+export function deleteDeferredEnvelope(database: Database, envelopeId: string): void {
+  database.runSync('DELETE FROM deferred_envelopes WHERE id = ?', [envelopeId]);
+}
+
+export function getDeferredUsage(database: Database, senderId: string): DeferredUsage {
+  const usage = database.getFirstSync<DeferredUsage>(
+    'SELECT count(*) AS envelopeCount, total(byteLength) AS byteCount FROM deferred_envelopes WHERE senderId = ?',
+    [senderId],
+  );
+  return usage ?? { envelopeCount: 0, byteCount: 0 };
+}
