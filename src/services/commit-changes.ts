@@ -1,0 +1,73 @@
+import { insertPendingFileDeletions } from '@/database/attachment-repository';
+import { truncateWriteAheadLog } from '@/database/open-database';
+import { runTransaction } from '@/database/transaction';
+
+import { deleteAttachmentFiles } from './attachments/attachment-files';
+import { runBackgroundTask } from './background-task';
+import type { ServiceContext } from './service-context';
+
+/** Collects the effects of a transaction that must wait for its commit. */
+class ChangeSet {
+  readonly chatIds = new Set<string>();
+  readonly messageIds = new Set<string>();
+  readonly contactIds = new Set<string>();
+  readonly outboxRecipientIds = new Set<string>();
+  readonly receivedMessageIdsByChatId = new Map<string, string>();
+  readonly deletedFilePaths = new Set<string>();
+  hasReplacedOutboxItem = false;
+  hasErasedContent = false;
+
+  addMessage(chatId: string, messageId: string): void {
+    this.chatIds.add(chatId);
+    this.messageIds.add(messageId);
+  }
+}
+
+export interface Transaction extends ServiceContext {
+  changes: ChangeSet;
+  /** Wall-clock time at the start of the transaction. */
+  now: number;
+}
+
+function emitChanges({ events, changes }: Transaction): void {
+  if (changes.chatIds.size > 0 || changes.contactIds.size > 0) {
+    events.emit('dataChanged', {
+      chatIds: [...changes.chatIds],
+      messageIds: [...changes.messageIds],
+      contactIds: [...changes.contactIds],
+    });
+  }
+  if (changes.outboxRecipientIds.size > 0) {
+    events.emit('outboxChanged', {
+      recipientIds: [...changes.outboxRecipientIds],
+      hasReplacedItem: changes.hasReplacedOutboxItem,
+    });
+  }
+  for (const [chatId, messageId] of changes.receivedMessageIdsByChatId) {
+    events.emit('messageReceived', { chatId, messageId });
+  }
+}
+
+/** Runs `task` in one database transaction. After the commit it deletes files and emits the change events. */
+export function commitChanges<Result>(
+  context: ServiceContext,
+  task: (transaction: Transaction) => Result,
+): Result {
+  const { database } = context;
+  const changes = new ChangeSet();
+  const transaction = { ...context, changes, now: context.adapters.clock.getTime() };
+
+  const result = runTransaction(database, () => {
+    const taskResult = task(transaction);
+    if (changes.deletedFilePaths.size > 0)
+      insertPendingFileDeletions(database, [...changes.deletedFilePaths]);
+    return taskResult;
+  });
+
+  runBackgroundTask(context, () => {
+    deleteAttachmentFiles(context, [...changes.deletedFilePaths]);
+    if (changes.hasErasedContent) truncateWriteAheadLog(database);
+  });
+  emitChanges(transaction);
+  return result;
+}

@@ -1,0 +1,58 @@
+import type { Group } from '@/database/group-repository';
+import type { SnapshotMember } from '@/protocol/body-schemas';
+import type { Participant, SystemEvent } from '@/types/message';
+
+export interface GroupEvent {
+  actorId: string;
+  event: SystemEvent;
+}
+
+/** Returns the members of `group` that `otherGroup` does not have. */
+export function subtractMembers(group: Group, otherGroup: Group): SnapshotMember[] {
+  const otherIds = new Set(otherGroup.members.map((member) => member.installId));
+  return group.members.filter((member) => !otherIds.has(member.installId));
+}
+
+/** Returns the system messages that the device `ownId` shows for a snapshot published by `actorId`. */
+export function listGroupEvents(
+  previous: Group | null,
+  current: Group,
+  actorId: string,
+  ownId: string,
+): GroupEvent[] {
+  const toParticipant = ({ installId, displayName }: SnapshotMember): Participant => ({
+    installId,
+    displayName,
+    isSelf: installId === ownId,
+  });
+
+  if (previous?.membership !== 'active') {
+    const ownMember = current.members.find((member) => member.installId === ownId);
+    if (!ownMember) return [];
+    return [
+      {
+        actorId,
+        event:
+          actorId === ownId ? { type: 'created' } : { type: 'added', members: [toParticipant(ownMember)] },
+      },
+    ];
+  }
+
+  const added = subtractMembers(current, previous).map(toParticipant);
+  const departed = subtractMembers(previous, current).map(toParticipant);
+  const removed = departed.filter((member) => member.installId !== actorId);
+
+  const events: SystemEvent[] = [];
+  if (current.name !== previous.name) events.push({ type: 'renamed', name: current.name });
+  if (current.description !== previous.description) events.push({ type: 'descriptionChanged' });
+  if (added.length > 0) events.push({ type: 'added', members: added });
+  if (removed.length > 0) events.push({ type: 'removed', members: removed });
+  if (departed.length > removed.length) events.push({ type: 'left' });
+
+  const groupEvents = events.map((event) => ({ actorId, event }));
+  const admin = current.members.find((member) => member.installId === current.adminId);
+  if (admin && current.adminId !== previous.adminId) {
+    groupEvents.push({ actorId: admin.installId, event: { type: 'adminChanged' } });
+  }
+  return groupEvents;
+}

@@ -1,0 +1,41 @@
+import { DeviceNetwork, getDatabase, type NetworkOptions, type TestPhone } from './device-network';
+import { loadSqlJs } from './load-sql-js';
+
+const networks: DeviceNetwork[] = [];
+
+afterEach(() => {
+  const phones = networks.flatMap((network) => network.phones);
+  for (const network of networks.splice(0)) network.dispose();
+  expect(phones.flatMap((phone) => phone.device.system.loggedErrors)).toEqual([]);
+});
+
+/** Enables fake timers. After the test the network is disposed, and any logged error fails the test. */
+export async function createTestNetwork(options?: NetworkOptions) {
+  jest.useFakeTimers();
+  const network = new DeviceNetwork(await loadSqlJs(), jest.advanceTimersByTimeAsync, options);
+  networks.push(network);
+  return network;
+}
+
+export async function createConnectedPair(options?: NetworkOptions) {
+  const network = await createTestNetwork(options);
+  const sender = await network.addPhone('Deniz');
+  const recipient = await network.addPhone('Elif');
+  const chatId = await network.connectPhones(sender, recipient);
+  return { network, hub: network.hub, sender, recipient, chatId };
+}
+
+export function listMessages(phone: TestPhone, chatId: string) {
+  return phone.history.getMessagePage(chatId, { type: 'latest' }, Number.MAX_SAFE_INTEGER).messages;
+}
+
+/** Omits system messages. */
+export function listMessageTexts(phone: TestPhone, chatId: string) {
+  return listMessages(phone, chatId)
+    .filter((message) => message.kind !== 'system')
+    .map((message) => message.text);
+}
+
+export function countOutboxItems(phone: TestPhone) {
+  return getDatabase(phone).getAllSync('SELECT 1 FROM outbox_items', []).length;
+}
