@@ -2,7 +2,9 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = ['src', 'assets', 'node_modules'].map((name) => path.resolve(__dirname, '..', name));
+config.watchFolders = ['src', 'assets', 'test/helpers', 'node_modules'].map((name) =>
+  path.resolve(__dirname, '..', name),
+);
 config.resolver.assetExts.push('wasm');
 
 module.exports = config;

@@ -39,7 +39,7 @@ export class FakeAudio implements Audio {
     return {
       getStatus: () => ({
         isRecording: endTime === null,
-        durationMs: getDurationMs(),
+        durationMs: isStopped ? 0 : getDurationMs(),
         levelDecibels: endTime === null ? getSpeechLevelDecibels(getDurationMs()) : SILENCE_DECIBELS,
       }),
       stop: async () => {

@@ -1,8 +1,10 @@
+import { utf8ToBytes } from '@noble/ciphers/utils.js';
 import type { FileHandle, FileSystem } from '@/platform/interfaces';
 import type { FakeDisk } from './fake-disk';
 import { FakeFile, FakeFileHandle } from './fake-file';
 
 const CONTAINER_URI = 'file:///earshot/';
+const MAX_NAME_BYTES = 255;
 
 export class FakeFileSystem implements FileSystem {
   readonly dataDirectoryUri = `${CONTAINER_URI}data/`;
@@ -19,7 +21,7 @@ export class FakeFileSystem implements FileSystem {
   }
 
   getFileSize(uri: string): number | null {
-    assertInContainer(uri);
+    assertValidUri(uri);
     return this.files.get(uri)?.size ?? null;
   }
 
@@ -87,7 +89,7 @@ export class FakeFileSystem implements FileSystem {
   }
 
   deleteDirectory(uri: string): void {
-    assertInContainer(uri);
+    assertValidUri(uri);
     if (this.files.has(uri)) throw new Error(`Not a directory: ${uri}`);
     const prefix = toDirectoryUri(uri);
     for (const fileUri of this.listFileUris(prefix)) this.deleteFile(fileUri);
@@ -142,7 +144,7 @@ export class FakeFileSystem implements FileSystem {
   }
 
   private assertUnused(uri: string): void {
-    assertInContainer(uri);
+    assertValidUri(uri);
     const directoryUri = toDirectoryUri(uri);
     if (this.directoryUris.has(directoryUri) || this.files.has(directoryUri.slice(0, -1))) {
       throw new Error(`uri ${uri} already exists`);
@@ -150,9 +152,13 @@ export class FakeFileSystem implements FileSystem {
   }
 }
 
-function assertInContainer(uri: string): void {
+function assertValidUri(uri: string): void {
   if (!uri.startsWith(CONTAINER_URI) || uri.split('/').includes('..')) {
     throw new Error(`uri ${uri} is outside the app container ${CONTAINER_URI}`);
+  }
+  if (/[#?[\]]/.test(uri)) throw new Error(`uri ${uri} is not percent-encoded`);
+  if (uri.split('/').some((segment) => utf8ToBytes(decodeURIComponent(segment)).length > MAX_NAME_BYTES)) {
+    throw new Error(`A segment of uri ${uri} exceeds MAX_NAME_BYTES ${MAX_NAME_BYTES}`);
   }
 }
 

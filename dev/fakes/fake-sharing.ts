@@ -27,7 +27,11 @@ export class FakeSharing implements Sharing {
 
   async saveFileToDirectory(uri: string, mime: string): Promise<boolean> {
     if (this.cancelsSave) return false;
-    this.savedFiles.push(exportFile(this.fileSystem, uri, mime));
+    const file = exportFile(this.fileSystem, uri, mime);
+    if (this.savedFiles.some(({ name }) => name === file.name)) {
+      throw new Error(`The directory already contains a file named "${file.name}"`);
+    }
+    this.savedFiles.push(file);
     return true;
   }
 }

@@ -1,13 +1,20 @@
-import type { ImageEncoder } from '@/platform/interfaces';
+import type { ImageEncoder, ImageFile } from '@/platform/interfaces';
 import type { FakeFileSystem } from '../../fakes/fake-file-system';
+import type { ExternalFile } from '../../fakes/fake-sharing';
 import { drawJpeg } from '../../samples/draw-jpeg';
 
 /** Fails to decode, as a missing file does, without a request that the console would report. */
 const EMPTY_IMAGE_URI = 'data:image/jpeg,';
 
 /** The browser applies the EXIF orientation. */
-export function decodeImage(bytes: Uint8Array): Promise<ImageBitmap> {
+function decodeImage(bytes: Uint8Array): Promise<ImageBitmap> {
   return createImageBitmap(new Blob([new Uint8Array(bytes)]));
+}
+
+/** Copies a picture into the cache directory, as a picker does. */
+export async function importImage(fileSystem: FakeFileSystem, { bytes }: ExternalFile): Promise<ImageFile> {
+  const { width, height } = await decodeImage(bytes);
+  return { uri: fileSystem.writeCacheFile(bytes, '.jpg'), width, height };
 }
 
 export function createCanvasImageEncoder(fileSystem: FakeFileSystem): ImageEncoder {

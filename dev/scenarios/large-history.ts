@@ -1,0 +1,110 @@
+import { insertDirectChat, updateChatActivity } from '@/database/chat-repository';
+import { upsertKnownContact } from '@/database/contact-repository';
+import { insertReceivedEnvelope } from '@/database/envelope-repository';
+import { insertMessage } from '@/database/message-repository';
+import {
+  markReceiptsDelivered,
+  markReceiptsRead,
+  markReceiptsSent,
+  upsertQueuedReceipts,
+} from '@/database/receipt-repository';
+import { upsertSearchText } from '@/database/search-repository';
+import { runTransaction } from '@/database/transaction';
+import { createEnvelopeId, createRandomId, deriveDirectChatId } from '@/protocol/ids';
+import type { Person } from '@/types/contact';
+import { foldForSearch } from '@/utils/text';
+import { getDatabase, type TestPhone } from '../../test/helpers/device-network';
+
+const SHORT_CHAT_MESSAGE_COUNT = 4;
+const MESSAGE_INTERVAL_MS = 2 * 60_000;
+const CHAT_INTERVAL_MS = 437 * 60_000;
+
+const FIRST_NAMES = [
+  'Ada',
+  'Burak',
+  'Clara',
+  'Çağla',
+  'Emre',
+  'Hana',
+  'İpek',
+  'Luca',
+  'Noor',
+  'Omar',
+  'Zeynep',
+];
+const TEXTS = [
+  'On my way',
+  'Did you find the tent?',
+  'The queue for coffee goes all the way round the boathouse, so start without me',
+  'Işıklar açılınca sahnenin önünde buluşalım',
+  'Sounds good 👍',
+  'Bring a jacket, it gets cold by the water',
+  'Where are you?',
+];
+
+interface HistorySize {
+  chatCount?: number;
+  messageCount?: number;
+}
+
+/**
+ * Fills `phone` with `chatCount` direct chats, of which the one with `peer` is the newest and has
+ * `messageCount` read messages. Each text ends with its number, as in "#42". Returns that chat's id.
+ */
+export function insertLargeHistory(
+  phone: TestPhone,
+  peer: Person,
+  { chatCount = 500, messageCount = 100_000 }: HistorySize = {},
+): string {
+  const { clock, random } = phone.device;
+  return runTransaction(getDatabase(phone), () => {
+    for (let chatIndex = chatCount - 1; chatIndex > 0; chatIndex--) {
+      const displayName = `${FIRST_NAMES[chatIndex % FIRST_NAMES.length]} ${chatIndex}`;
+      const endTime = clock.getTime() - chatIndex * CHAT_INTERVAL_MS;
+      insertChatHistory(
+        phone,
+        { installId: createRandomId(random), displayName },
+        SHORT_CHAT_MESSAGE_COUNT,
+        endTime,
+      );
+    }
+    return insertChatHistory(phone, peer, messageCount, clock.getTime());
+  });
+}
+
+function insertChatHistory(phone: TestPhone, peer: Person, messageCount: number, endTime: number): string {
+  const database = getDatabase(phone);
+  const chatId = deriveDirectChatId(phone.installId, peer.installId);
+  upsertKnownContact(database, peer, endTime);
+  insertDirectChat(database, chatId, peer.installId, endTime);
+  updateChatActivity(database, chatId, endTime);
+
+  const ownMessageIds: string[] = [];
+  for (let messageNumber = 1; messageNumber <= messageCount; messageNumber++) {
+    const isOwn = messageNumber % 5 < 2;
+    const senderId = isOwn ? phone.installId : peer.installId;
+    const id = createEnvelopeId(phone.device.random, senderId);
+    const sentAt = endTime - (messageCount - messageNumber) * MESSAGE_INTERVAL_MS;
+    const text = `${TEXTS[messageNumber % TEXTS.length]} #${messageNumber}`;
+    const sequenceNumber = insertMessage(database, {
+      id,
+      chatId,
+      senderId,
+      kind: 'text',
+      text,
+      sentAt,
+      receivedAt: sentAt,
+    });
+    upsertSearchText(database, sequenceNumber, foldForSearch(text));
+    if (isOwn) {
+      upsertQueuedReceipts(database, chatId, id, [peer.installId]);
+      ownMessageIds.push(id);
+    } else {
+      insertReceivedEnvelope(database, id);
+    }
+  }
+  markReceiptsSent(database, peer.installId, ownMessageIds, endTime);
+  markReceiptsDelivered(database, peer.installId, ownMessageIds, endTime);
+  markReceiptsRead(database, chatId, peer.installId, ownMessageIds, endTime);
+  return chatId;
+}
