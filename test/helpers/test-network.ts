@@ -1,3 +1,5 @@
+import type { AppErrorCode } from '@/utils/app-error';
+
 import { DeviceNetwork, getDatabase, type NetworkOptions, type TestPhone } from './device-network';
 import { loadSqlJs } from './load-sql-js';
 
@@ -38,4 +40,25 @@ export function listMessageTexts(phone: TestPhone, chatId: string) {
 
 export function countOutboxItems(phone: TestPhone) {
   return getDatabase(phone).getAllSync('SELECT 1 FROM outbox_items', []).length;
+}
+
+export function getStatus(phone: TestPhone, messageId: string) {
+  return phone.history.getMessage(messageId)?.status;
+}
+
+/** Returns every row of every table, by table name. */
+export function dumpTables(phone: TestPhone) {
+  const database = getDatabase(phone);
+  const tables = database.getAllSync<{ name: string }>(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+    [],
+  );
+  return Object.fromEntries(
+    tables.map(({ name }) => [name, database.getAllSync(`SELECT * FROM ${name}`, [])]),
+  );
+}
+
+/** Matches an `AppError` in `toThrow` and `rejects.toThrow`. */
+export function matchErrorCode(code: AppErrorCode) {
+  return expect.objectContaining({ code });
 }
