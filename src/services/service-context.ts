@@ -4,6 +4,7 @@ import type { Database, PlatformAdapters } from '@/platform/interfaces';
 import type { Identity } from '@/types/contact';
 
 import type { NearbyState } from './connections/nearby-state';
+import type { PendingTasks } from './pending-tasks';
 import type { Settings } from './settings/settings';
 
 /** The rows that one commit changed. A change to a message also lists its chat. */
@@ -49,6 +50,7 @@ export interface ServiceContext {
   adapters: PlatformAdapters;
   database: Database;
   events: Emitter<ServiceEvents>;
+  pendingTasks: PendingTasks;
   /** Known before onboarding, because the key pair is generated at startup. */
   installId: string;
   getSettings(): Settings;
