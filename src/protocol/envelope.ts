@@ -51,7 +51,9 @@ const envelopeSchema = z.discriminatedUnion('type', [
   headerSchema.extend({ type: z.literal('group_update'), body: groupSnapshotSchema }),
 ]);
 
-const identifiedSchema = headerSchema.pick({ id: true });
+// An acknowledgement has no chatId. If it could be rejected, two incompatible versions would reject each
+// other's rejections without end.
+const rejectableSchema = z.object({ id: idSchema, chatId: z.string() });
 
 export type Envelope = z.infer<typeof envelopeSchema>;
 export type EnvelopeType = Envelope['type'];
@@ -67,7 +69,7 @@ export type Payload = {
   [Type in EnvelopeType]: Pick<Extract<Envelope, { type: Type }>, 'type' | 'body'>;
 }[EnvelopeType];
 
-/** An invalid packet reports its id when it has one, so that the receiver can reject it. */
+/** `envelopeId` is the id to reject, or null when the packet is dropped without an answer. */
 type ParseResult = { isValid: true; envelope: Envelope } | { isValid: false; envelopeId: string | null };
 
 function parseJson(json: string): unknown {
@@ -84,7 +86,7 @@ export function parseEnvelope(json: string, senderId: string): ParseResult {
   const envelope =
     countUtf8Bytes(json) <= MAX_ENVELOPE_BYTES ? envelopeSchema.safeParse(value).data : undefined;
   if (envelope?.from === senderId && isIdOfSender(envelope.id, senderId)) return { isValid: true, envelope };
-  return { isValid: false, envelopeId: identifiedSchema.safeParse(value).data?.id ?? null };
+  return { isValid: false, envelopeId: rejectableSchema.safeParse(value).data?.id ?? null };
 }
 
 export function isChatEnvelope(envelope: Envelope): envelope is ChatEnvelope {
