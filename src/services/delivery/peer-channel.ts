@@ -1,5 +1,6 @@
 import type { Payload } from '@/protocol/envelope';
 import type { Chunk, PacketTransport } from '@/transport/packet-transport';
+import { Timer } from '@/utils/timer';
 
 import { runBackgroundTask } from '../background-task';
 import type { ServiceContext } from '../service-context';
@@ -10,7 +11,13 @@ type TimerName = 'send' | 'receive' | 'acknowledge' | 'receiptTimeout' | 'chunkT
 /** The sends, timers and tasks of one connection. None of them has an effect after `close`. */
 export class PeerChannel {
   private isOpen = true;
-  private readonly timers = new Map<TimerName, ReturnType<typeof setTimeout>>();
+  private readonly timers: Record<TimerName, Timer> = {
+    send: new Timer(),
+    receive: new Timer(),
+    acknowledge: new Timer(),
+    receiptTimeout: new Timer(),
+    chunkTimeout: new Timer(),
+  };
 
   constructor(
     readonly context: ServiceContext,
@@ -25,17 +32,11 @@ export class PeerChannel {
 
   /** Has no effect while the timer `name` is running. */
   startTimer(name: TimerName, delayMs: number, task: () => void): void {
-    if (!this.isOpen || this.timers.has(name)) return;
-    const timer = setTimeout(() => {
-      this.timers.delete(name);
-      this.runTask(task);
-    }, delayMs);
-    this.timers.set(name, timer);
+    if (this.isOpen) this.timers[name].startUnlessRunning(delayMs, () => this.runTask(task));
   }
 
   cancelTimer(name: TimerName): void {
-    clearTimeout(this.timers.get(name));
-    this.timers.delete(name);
+    this.timers[name].stop();
   }
 
   /** Runs `onAccepted` after the transport has accepted every packet. */
@@ -62,6 +63,6 @@ export class PeerChannel {
 
   close(): void {
     this.isOpen = false;
-    for (const name of this.timers.keys()) this.cancelTimer(name);
+    for (const timer of Object.values(this.timers)) timer.stop();
   }
 }
