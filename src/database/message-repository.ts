@@ -17,13 +17,14 @@ export interface NewMessage {
   systemEvent?: SystemEvent;
 }
 
-/** The columns that authorize a change to a message. */
+/** A message without its content. */
 export interface MessageHeader {
   sequenceNumber: number;
   id: string;
   chatId: string;
   senderId: string;
   kind: MessageKind;
+  sentAt: number;
   deleted: 0 | 1;
 }
 
@@ -53,7 +54,7 @@ export function insertMessage(database: Database, message: NewMessage): number {
 
 export function getMessageHeader(database: Database, messageId: string): MessageHeader | null {
   return database.getFirstSync<MessageHeader>(
-    'SELECT sequenceNumber, id, chatId, senderId, kind, deleted FROM messages WHERE id = ?',
+    'SELECT sequenceNumber, id, chatId, senderId, kind, sentAt, deleted FROM messages WHERE id = ?',
     [messageId],
   );
 }

@@ -15,10 +15,12 @@ export interface OutboxItem {
   attempts: number;
   envelope: string;
   byteLength: number;
+  hasAttachment: 0 | 1;
 }
 
 const SELECT_ITEMS = `
-  SELECT sequenceNumber, id, chatId, messageId, type, attempts, envelope, octet_length(envelope) AS byteLength
+  SELECT sequenceNumber, id, chatId, messageId, type, attempts, envelope, octet_length(envelope) AS byteLength,
+    EXISTS (SELECT 1 FROM attachments WHERE attachments.messageId = outbox_items.id) AS hasAttachment
   FROM outbox_items`;
 
 export function insertOutboxItems(

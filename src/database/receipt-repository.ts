@@ -7,12 +7,15 @@ export interface UndeliveredReceipt {
   messageId: string;
   userId: string;
   status: MessageStatus;
-  /** When the transport first accepted the message; null when it never left this device. */
+  /** Null for an attachment that cannot have left this device. */
   sentAt: number | null;
 }
 
 // A unary plus on status or chatId keeps the planner on the primary key, away from receipts_by_status.
 const MATCHES_KEYS = `userId = ? AND messageId ${IN_JSON_ARRAY}`;
+
+const SELECT_UNDELIVERED = `
+  SELECT messageId, userId, status, sentAt FROM receipts WHERE status IN ('queued', 'sent', 'failed')`;
 
 /** Creates the receipts of a new message, or resets them for a retry. */
 export function upsertQueuedReceipts(
@@ -26,6 +29,20 @@ export function upsertQueuedReceipts(
      ON CONFLICT DO UPDATE SET status = 'queued', counted = 1`,
     [chatId, messageId, JSON.stringify(userIds)],
   );
+}
+
+/** Records that the messages may reach `userId` from now on. Their status does not change. */
+export function updateReceiptsSentAt(
+  database: Database,
+  userId: string,
+  messageIds: string[],
+  time: number,
+): void {
+  database.runSync(`UPDATE receipts SET sentAt = ? WHERE ${MATCHES_KEYS} AND sentAt IS NULL`, [
+    time,
+    userId,
+    JSON.stringify(messageIds),
+  ]);
 }
 
 export function markReceiptsSent(
@@ -113,12 +130,12 @@ export function listReceipts(database: Database, messageId: string): RecipientRe
   );
 }
 
-export function listUndeliveredReceipts(database: Database, chatId: string): UndeliveredReceipt[] {
-  return database.getAllSync<UndeliveredReceipt>(
-    `SELECT messageId, userId, status, sentAt FROM receipts
-     WHERE status IN ('queued', 'sent', 'failed') AND chatId = ?`,
-    [chatId],
-  );
+export function listUndeliveredChatReceipts(database: Database, chatId: string): UndeliveredReceipt[] {
+  return database.getAllSync<UndeliveredReceipt>(`${SELECT_UNDELIVERED} AND chatId = ?`, [chatId]);
+}
+
+export function listUndeliveredMessageReceipts(database: Database, messageId: string): UndeliveredReceipt[] {
+  return database.getAllSync<UndeliveredReceipt>(`${SELECT_UNDELIVERED} AND messageId = ?`, [messageId]);
 }
 
 export function listQueuedRecipientIds(database: Database, chatId: string): string[] {

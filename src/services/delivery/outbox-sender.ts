@@ -1,5 +1,10 @@
 import { deleteOutboxItems, listOutboxItems, type OutboxItem } from '@/database/outbox-repository';
-import { markReceiptsDelivered, markReceiptsFailed, markReceiptsSent } from '@/database/receipt-repository';
+import {
+  markReceiptsDelivered,
+  markReceiptsFailed,
+  markReceiptsSent,
+  updateReceiptsSentAt,
+} from '@/database/receipt-repository';
 
 import { commitChanges, type Transaction } from '../commit-changes';
 import { ENVELOPE_BATCH_SIZE, SEND_WINDOW_BYTES } from './constants';
@@ -42,26 +47,13 @@ export class OutboxSender {
   }
 
   sendBatch(): void {
-    const { context, peerId } = this.channel;
-    const items = listOutboxItems(context.database, peerId, this.cursor, ENVELOPE_BATCH_SIZE);
-    const batch: SentItem[] = [];
-    const packets: string[] = [];
-    for (const { sequenceNumber, id, chatId, messageId, byteLength, envelope } of items) {
-      if (!this.sentItems.has(id)) {
-        if (this.windowBytes + byteLength > SEND_WINDOW_BYTES) break;
-        const sentItem = { id, chatId, messageId, windowBytes: byteLength };
-        this.sentItems.set(id, sentItem);
-        this.windowBytes += byteLength;
-        batch.push(sentItem);
-        packets.push(envelope);
-      }
-      this.cursor = sequenceNumber;
-    }
-
-    const isFullBatchConsumed = this.cursor === items[ENVELOPE_BATCH_SIZE - 1]?.sequenceNumber;
-    if (isFullBatchConsumed) this.scheduleBatch();
+    const batch = this.takeBatch();
     if (batch.length === 0) return;
-    this.channel.sendPackets(packets, () => this.markSent(batch));
+    this.recordAttachmentSends(batch);
+    this.channel.sendPackets(
+      batch.map((item) => item.envelope),
+      () => this.markSent(batch),
+    );
     this.onBytesSent();
   }
 
@@ -95,6 +87,33 @@ export class OutboxSender {
       else markReceiptsFailed(database, peerId, ids);
       addMessageChanges(transaction, items);
     });
+  }
+
+  /** Moves the next unsent items that fit into the send window, and returns them. */
+  private takeBatch(): OutboxItem[] {
+    const { context, peerId } = this.channel;
+    const items = listOutboxItems(context.database, peerId, this.cursor, ENVELOPE_BATCH_SIZE);
+    const batch: OutboxItem[] = [];
+    for (const item of items) {
+      const { id, chatId, messageId, byteLength } = item;
+      if (!this.sentItems.has(id)) {
+        if (this.windowBytes + byteLength > SEND_WINDOW_BYTES) return batch;
+        this.sentItems.set(id, { id, chatId, messageId, windowBytes: byteLength });
+        this.windowBytes += byteLength;
+        batch.push(item);
+      }
+      this.cursor = item.sequenceNumber;
+    }
+    if (items.length === ENVELOPE_BATCH_SIZE) this.scheduleBatch();
+    return batch;
+  }
+
+  /** Precedes the send, so that a cancellation knows every recipient who may be waiting for the bytes. */
+  private recordAttachmentSends(items: OutboxItem[]): void {
+    const { context, peerId } = this.channel;
+    const messageIds = items.filter((item) => item.hasAttachment).map((item) => item.id);
+    if (messageIds.length === 0) return;
+    updateReceiptsSentAt(context.database, peerId, messageIds, context.adapters.clock.getTime());
   }
 
   private markSent(items: SentItem[]): void {

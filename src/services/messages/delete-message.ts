@@ -13,7 +13,11 @@ import {
   deleteQueuedContent,
   replaceQueuedMessage,
 } from '@/database/outbox-repository';
-import { listUndeliveredReceipts, type UndeliveredReceipt } from '@/database/receipt-repository';
+import {
+  listUndeliveredChatReceipts,
+  listUndeliveredMessageReceipts,
+  type UndeliveredReceipt,
+} from '@/database/receipt-repository';
 import type { ChatEnvelope } from '@/protocol/envelope';
 
 import type { Transaction } from '../commit-changes';
@@ -56,9 +60,11 @@ export function applyDelete(
 
 export function deleteForEveryone(transaction: Transaction, messageId: string): void {
   const { database, changes } = transaction;
-  const { chat } = requireOwnTarget(transaction, messageId);
+  const { chat, message } = requireOwnTarget(transaction, messageId);
   // The tombstone has its own id, so an acknowledgement of the message in flight cannot remove it.
   const tombstone = createChatEnvelope(transaction, chat, { type: 'delete', body: { messageId } });
+  // A recipient who never got the message shows the tombstone in its position, and so with its time.
+  tombstone.sentAt = message.sentAt;
   for (const recipientId of listOriginalRecipientIds(database, chat, messageId)) {
     if (replaceQueuedMessage(database, recipientId, tombstone)) {
       changes.outboxRecipientIds.add(recipientId);
@@ -91,17 +97,14 @@ export function deleteForMe(transaction: Transaction, messageId: string): void {
   const { database } = transaction;
   const message = getMessageHeader(database, messageId);
   if (!message) return;
-  const receipts = listUndeliveredReceipts(database, message.chatId).filter(
-    (receipt) => receipt.messageId === messageId,
-  );
-  cancelDeliveries(transaction, message.chatId, receipts);
+  cancelDeliveries(transaction, message.chatId, listUndeliveredMessageReceipts(database, messageId));
   addErasure(transaction, message);
   deleteMessage(database, message);
 }
 
 export function clearChatMessages(transaction: Transaction, chatId: string): void {
   const { database, changes } = transaction;
-  cancelDeliveries(transaction, chatId, listUndeliveredReceipts(database, chatId));
+  cancelDeliveries(transaction, chatId, listUndeliveredChatReceipts(database, chatId));
   for (const localPath of listChatAttachmentPaths(database, chatId)) changes.deletedFilePaths.add(localPath);
   deleteChatMessages(database, chatId);
   changes.hasErasedContent = true;
