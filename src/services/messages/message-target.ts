@@ -1,6 +1,7 @@
 import type { ChatAddress } from '@/database/chat-queries';
+import { hasReceivedEnvelope } from '@/database/envelope-repository';
 import { getMessageHeader, type MessageHeader } from '@/database/message-repository';
-import type { Database } from '@/platform/interfaces';
+import { isIdOfSender } from '@/protocol/ids';
 import { AppError } from '@/utils/app-error';
 
 import { requireWritableChat } from '../chats/writable-chat';
@@ -32,7 +33,13 @@ export function requireOwnTarget(context: ServiceContext, messageId: string): Me
 }
 
 /** Whether a reaction, vote or pin may be stored. In a group it can arrive before its message. */
-export function canAnnotateMessage(database: Database, chatId: string, messageId: string): boolean {
+export function canAnnotateMessage(
+  { database, installId }: ServiceContext,
+  chatId: string,
+  messageId: string,
+): boolean {
   const message = getMessageHeader(database, messageId);
-  return !message || (message.chatId === chatId && !message.deleted);
+  if (message) return message.chatId === chatId && !message.deleted;
+  // A message that was deleted on this device never arrives again.
+  return !isIdOfSender(messageId, installId) && !hasReceivedEnvelope(database, messageId);
 }

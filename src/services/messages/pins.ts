@@ -8,11 +8,9 @@ import type { Transaction } from '../commit-changes';
 import { createChatEnvelope, enqueueEnvelope } from '../delivery/outgoing-envelope';
 import { canAnnotateMessage, requireTarget } from './message-target';
 
-export function applyPin(
-  { database, changes }: Transaction,
-  { chatId, from, body }: ChatEnvelope<'pin'>,
-): void {
-  if (!canAnnotateMessage(database, chatId, body.messageId)) return;
+export function applyPin(transaction: Transaction, { chatId, from, body }: ChatEnvelope<'pin'>): void {
+  const { database, changes } = transaction;
+  if (!canAnnotateMessage(transaction, chatId, body.messageId)) return;
   mergePin(database, { ...body, chatId, senderId: from });
   changes.addMessage(chatId, body.messageId);
 }

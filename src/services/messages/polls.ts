@@ -1,3 +1,4 @@
+import { getMessageHeader } from '@/database/message-repository';
 import { getPoll, insertPoll, listVotes, saveVote } from '@/database/poll-repository';
 import type { Database } from '@/platform/interfaces';
 import { optionIdsSchema, type PollDefinition } from '@/protocol/body-schemas';
@@ -22,13 +23,14 @@ export function storePoll(database: Database, chatId: string, messageId: string,
   }
 }
 
-export function applyVote(
-  { database, changes }: Transaction,
-  { chatId, from, body }: ChatEnvelope<'vote'>,
-): void {
-  if (!canAnnotateMessage(database, chatId, body.messageId)) return;
+export function applyVote(transaction: Transaction, { chatId, from, body }: ChatEnvelope<'vote'>): void {
+  const { database, changes } = transaction;
+  if (!canAnnotateMessage(transaction, chatId, body.messageId)) return;
   const poll = getPoll(database, body.messageId);
-  if (poll && !isValidVote(poll, body.optionIds)) return;
+  const isAcceptable = poll
+    ? isValidVote(poll, body.optionIds)
+    : getMessageHeader(database, body.messageId) === null;
+  if (!isAcceptable) return;
   saveVote(database, { ...body, chatId, voterId: from });
   changes.addMessage(chatId, body.messageId);
 }

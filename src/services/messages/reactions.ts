@@ -7,11 +7,9 @@ import { createChatEnvelope, enqueueEnvelope } from '../delivery/outgoing-envelo
 import { parseInput } from '../parse-input';
 import { canAnnotateMessage, requireTarget } from './message-target';
 
-export function applyReaction(
-  { database, changes }: Transaction,
-  { chatId, from, body }: ChatEnvelope<'react'>,
-): void {
-  if (!canAnnotateMessage(database, chatId, body.messageId)) return;
+export function applyReaction(transaction: Transaction, { chatId, from, body }: ChatEnvelope<'react'>): void {
+  const { database, changes } = transaction;
+  if (!canAnnotateMessage(transaction, chatId, body.messageId)) return;
   saveReaction(database, { ...body, chatId, userId: from });
   changes.addMessage(chatId, body.messageId);
 }
