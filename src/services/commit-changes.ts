@@ -64,10 +64,9 @@ export function commitChanges<Result>(
     return taskResult;
   });
 
-  runBackgroundTask(context, () => {
-    deleteAttachmentFiles(context, [...changes.deletedFilePaths]);
-    if (changes.hasErasedContent) truncateWriteAheadLog(database);
-  });
-  emitChanges(transaction);
+  // An error from here on must not reach the caller, who would repeat or undo a committed change.
+  runBackgroundTask(context, () => deleteAttachmentFiles(context, [...changes.deletedFilePaths]));
+  if (changes.hasErasedContent) runBackgroundTask(context, () => truncateWriteAheadLog(database));
+  runBackgroundTask(context, () => emitChanges(transaction));
   return result;
 }
