@@ -2,13 +2,17 @@ import type { SqlJsStatic } from 'sql.js';
 
 import { DATABASE_NAME } from '@/database/open-database';
 import type { Database } from '@/platform/interfaces';
+import { MAX_BACKOFF_MS } from '@/services/connections/constants';
 import { createServices, type Services } from '@/services/create-services';
+import { RECEIPT_TIMEOUT_MS } from '@/services/delivery/constants';
 
 import { createFakeDevice, type FakeDevice } from '../../dev/fakes/fake-device';
 import { Hub, type HubOptions } from '../../dev/hub/hub';
 
 /** Long enough for discovery, a first reconnection and the delivery of a short queue. */
 const SETTLE_TIME_MS = 3_000;
+const WAIT_STEP_MS = 5;
+const WAIT_TIMEOUT_MS = 60_000;
 
 /** The running services of one fake device. A restart replaces the services in place. */
 export interface TestPhone extends Services {
@@ -55,6 +59,19 @@ export class DeviceNetwork {
 
   async settleTraffic(): Promise<void> {
     await this.advanceTime(SETTLE_TIME_MS);
+  }
+
+  /** Advances simulated time until `condition` holds. */
+  async waitUntil(condition: () => boolean): Promise<void> {
+    for (let elapsedMs = 0; !condition(); elapsedMs += WAIT_STEP_MS) {
+      if (elapsedMs > WAIT_TIMEOUT_MS) throw new Error(`condition is false after ${WAIT_TIMEOUT_MS} ms`);
+      await this.advanceTime(WAIT_STEP_MS);
+    }
+  }
+
+  /** Lets a timeout close a connection, and the longest backoff expire. */
+  async settleReconnection(): Promise<void> {
+    await this.advanceTime(RECEIPT_TIMEOUT_MS + MAX_BACKOFF_MS + SETTLE_TIME_MS);
   }
 
   /** `invitee` accepts an invite from `inviter`. Returns the id of their direct chat. */
