@@ -78,7 +78,12 @@ export class Connection {
   }
 
   handleBytes(bytes: Uint8Array): void {
-    if (!this.hasEnded()) this.stream.pushBytes(bytes);
+    if (this.hasEnded()) return;
+    try {
+      this.stream.pushBytes(bytes);
+    } catch {
+      this.close('protocolError');
+    }
   }
 
   /** For both sides, once the invite is sent or received. */

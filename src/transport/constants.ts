@@ -19,7 +19,10 @@ export const MAX_FRAME_BYTES = 65_535;
  */
 export const PACKET_BATCH_BYTES = 3_072;
 
-/** Bounds the memory that a stranger can occupy. The largest such frame is an invite, at 276 bytes. */
+/** Received bytes that wait for decryption. Delivery keeps at most 128 KiB in flight, so more is a flood. */
+export const MAX_BUFFERED_BYTES = 1_048_576;
+
+/** Before the accept the largest valid frame is an invite, at 276 bytes. */
 export const MAX_UNACCEPTED_FRAME_BYTES = 512;
 
 /** Incoming connections that are not accepted yet. Each handshake costs about 100 ms of CPU time. */

@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 
-import { MAX_FRAME_BYTES } from './constants';
+import { MAX_BUFFERED_BYTES, MAX_FRAME_BYTES } from './constants';
 import { addLengthPrefix, FrameParser } from './frame-parser';
 
 function parseFrames(reads: Uint8Array[]) {
@@ -66,4 +66,11 @@ test('refuses to encode a frame that the prefix cannot describe', () => {
   expect(() => addLengthPrefix(new Uint8Array(70_000))).toThrow(
     'frameLength 70000 exceeds MAX_FRAME_BYTES 65535',
   );
+});
+
+test('rejects bytes that arrive faster than they are read', () => {
+  const parser = new FrameParser();
+  parser.pushBytes(new Uint8Array(MAX_BUFFERED_BYTES));
+
+  expect(() => parser.pushBytes(Uint8Array.of(0))).toThrow('exceeds MAX_BUFFERED_BYTES');
 });

@@ -1,4 +1,4 @@
-import { MAX_FRAME_BYTES } from './constants';
+import { MAX_BUFFERED_BYTES, MAX_FRAME_BYTES } from './constants';
 
 const LENGTH_PREFIX_BYTES = 2;
 
@@ -23,6 +23,11 @@ export class FrameParser {
   pushBytes(bytes: Uint8Array): void {
     this.reads.push(bytes);
     this.bufferedByteCount += bytes.length;
+    if (this.bufferedByteCount > MAX_BUFFERED_BYTES) {
+      throw new Error(
+        `bufferedByteCount ${this.bufferedByteCount} exceeds MAX_BUFFERED_BYTES ${MAX_BUFFERED_BYTES}`,
+      );
+    }
   }
 
   /** Returns null until a frame is complete. Throws as soon as a prefix exceeds `maxFrameBytes`. */

@@ -29,6 +29,7 @@ export class PeerTransport implements PacketTransport {
     const ownId = deriveInstallId(dependencies.keyPair.publicKey);
     this.radio = new Radio(dependencies.nearby, {
       onDiscoveryRestart: () => this.endpoints.requireConfirmation(),
+      onDiscoveryFailure: () => this.endpoints.removeAll(),
       onAvailabilityChanged: (availability) => this.events.emit('availabilityChanged', availability),
     });
     this.endpoints = new EndpointRegistry(ownId, {
@@ -137,9 +138,10 @@ export class PeerTransport implements PacketTransport {
     const { peerId, target } = connection;
     if (peerId === null) return;
     if (target && !connection.wasAccepted) this.endpoints.demoteEndpoint(target.endpointId);
-    if (reason === 'silence') {
-      // A radio that missed the end of the link misses the loss of the endpoint too.
-      this.endpoints.removePeer(peerId);
+    // A radio that missed the end of the link misses the loss of the endpoint too.
+    if (reason === 'silence') this.endpoints.removePeer(peerId);
+    // The restart shows whether the peer is still in range.
+    if (reason === 'silence' || (reason === 'linkLost' && connection.wasAccepted)) {
       this.radio.restartOperation('discovery');
     }
     this.sessions.handleEnded(connection, peerId, reason);

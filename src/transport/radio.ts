@@ -9,6 +9,7 @@ type Operation = OperationState['operation'];
 
 interface RadioListener {
   onDiscoveryRestart(): void;
+  onDiscoveryFailure(): void;
   onAvailabilityChanged(availability: Availability): void;
 }
 
@@ -60,6 +61,7 @@ export class Radio {
     const isStarted = operation === 'advertising' ? this.advertisedName !== null : this.isBrowsing;
     if (isStarted && state !== 'ready') this.problems.set(operation, operationState);
     else this.problems.delete(operation);
+    if (operation === 'discovery' && state === 'failed') this.listener.onDiscoveryFailure();
     // A radio that is switched off is the usual cause of a failure, and the more useful one to report.
     if (isStarted) void this.refreshRequirements();
   }

@@ -41,16 +41,23 @@ export class SlotManager {
 
   private freeSlotFor(peer: Peer): void {
     const { context } = this;
-    const isUrgent = getNeed(context, peer) !== 'openChat';
-    // With a slot known to be free the other radio refused, which is no reason to end a session for good.
-    const session = this.listIdleSessions(MIN_IDLE_MS.refusedPeer).find(
-      (candidate) =>
-        (isUrgent || !this.isInOpenChat(candidate)) && (this.mayBeFull() || this.canReconnect(candidate)),
+    const session = this.listIdleSessions(MIN_IDLE_MS.refusedPeer).find((candidate) =>
+      this.canReplaceSession(candidate, peer),
     );
     if (!session) return;
     context.transport.closeIdleSession(session.installId);
     peer.wasRefused = false;
     peer.retryTimer.start(SLOT_RELEASE_DELAY_MS, context.notifyChange);
+  }
+
+  private canReplaceSession(session: Peer, refusedPeer: Peer): boolean {
+    if (this.isExpendable(session)) return true;
+    // With a slot known to be free here, it was the other radio that refused.
+    if (!this.mayBeFull()) return false;
+    const need = getNeed(this.context, refusedPeer);
+    // Only a tap cannot wait for an expendable session to become idle.
+    if (need !== 'tap' && this.listSessions().some((other) => this.isExpendable(other))) return false;
+    return need !== 'openChat' || !this.isInOpenChat(session);
   }
 
   /** A full radio refuses an incoming connection without telling the app, so one slot must stay free. */
@@ -106,6 +113,10 @@ export class SlotManager {
   /** False for a hidden peer, and for a session that needs a tap to form again. */
   private canReconnect(peer: Peer): boolean {
     return peer.isDiscovered && chooseInviteKind(this.context, peer) !== null;
+  }
+
+  private isExpendable(peer: Peer): boolean {
+    return this.canReconnect(peer) && !this.isInOpenChat(peer);
   }
 
   private isInOpenChat(peer: Peer): boolean {
