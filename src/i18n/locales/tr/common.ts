@@ -1,0 +1,42 @@
+import type { Translation } from '../translation';
+
+export const common: Translation<'common'> = {
+  back: 'Geri',
+  cancel: 'Vazgeç',
+  close: 'Kapat',
+  continue: 'Devam et',
+  dismiss: 'Pencereyi kapat',
+  done: 'Bitti',
+  edit: 'Düzenle',
+  openSettings: 'Ayarları aç',
+  retry: 'Yeniden dene',
+  save: 'Kaydet',
+  send: 'Gönder',
+  tryAgain: 'Tekrar dene',
+  search: 'Ara',
+  clearSearch: 'Aramayı temizle',
+  loading: 'Yükleniyor',
+  today: 'Bugün',
+  yesterday: 'Dün',
+  you: 'Sen',
+  characterCount: '{{length}} karakter, en fazla {{maxLength}}',
+  list: '{{others}} ve {{last}}',
+  validation: {
+    required: 'Devam etmek için burayı doldur',
+    tooLong: 'Çok uzun oldu. Biraz kısalt.',
+  },
+  presence: {
+    connected: 'Bağlı',
+    connecting: 'Bağlanıyor…',
+    inRange: 'Yakınında',
+    outOfRange: 'Menzil dışında',
+    lastNearbyAt: 'Son görülme {{time}}',
+    lastNearbyOn: 'Son görülme {{date}}',
+  },
+  discard: {
+    title: 'Değişiklikler silinsin mi?',
+    text: 'Buraya girdiklerin kaydedilmeyecek.',
+    confirm: 'Sil',
+    cancel: 'Düzenlemeye dön',
+  },
+};
