@@ -1,0 +1,68 @@
+import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import FlashMessage, { FlashMessageTransition } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { NoticeCard } from '@/components/ui/NoticeCard';
+import { useAdapters } from '@/hooks/useAdapters';
+import { type Notice, type Notices, NoticesContext } from '@/hooks/useNotices';
+import { getErrorCode } from '@/utils/app-error';
+import { joinLabel } from '@/utils/join-label';
+
+const NOTICE_DURATION_MS = 4000;
+
+export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useAdapters();
+  const { top } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const flashMessageRef = useRef<FlashMessage>(null);
+
+  const notices = useMemo<Notices>(() => {
+    function showNotice(notice: Notice): void {
+      const label = joinLabel(notice.title, notice.text, notice.actionTitle);
+
+      function handlePress(): void {
+        flashMessageRef.current?.hideMessage();
+        notice.onPress?.();
+      }
+
+      AccessibilityInfo.announceForAccessibility(label);
+      flashMessageRef.current?.showMessage({
+        message: label,
+        renderCustomContent: () => <NoticeCard notice={notice} label={label} onPress={handlePress} />,
+      });
+    }
+
+    function showError(error: unknown): void {
+      const code = getErrorCode(error);
+      if (code === null) system.logError(error);
+      system.playHaptic('error');
+      showNotice({ tone: 'error', title: t(`errors.${code ?? 'unexpected'}`) });
+    }
+
+    return { showNotice, showError };
+  }, [system, t]);
+
+  return (
+    <NoticesContext value={notices}>
+      {children}
+      <FlashMessage
+        ref={flashMessageRef}
+        canRegisterAsDefault={false}
+        position={{ top }}
+        duration={NOTICE_DURATION_MS}
+        animated={!isMotionReduced}
+        transitionConfig={(progress) => FlashMessageTransition(progress, 'top')}
+        MessageComponent={CustomContent}
+      />
+    </NoticesContext>
+  );
+}
+
+/** Replaces the library's own bar, so that only the content of `showNotice` is drawn. */
+function CustomContent({ renderCustomContent }: { renderCustomContent: () => ReactNode }): ReactNode {
+  return renderCustomContent();
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Separator, type SeparatorInset } from './Separator';
+
+interface CardListItemProps {
+  isFirst: boolean;
+  isLast: boolean;
+  separatorInset?: SeparatorInset;
+  children: ReactNode;
+}
+
+/** One row of a virtualized list. Consecutive items look like one `Card`. */
+export function CardListItem({
+  isFirst,
+  isLast,
+  separatorInset = 'avatar',
+  children,
+}: CardListItemProps): ReactElement {
+  return (
+    <View style={styles.item(isFirst, isLast)}>
+      {!isFirst && <Separator inset={separatorInset} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  item: (isFirst: boolean, isLast: boolean) => ({
+    borderTopLeftRadius: isFirst ? theme.radius.card : 0,
+    borderTopRightRadius: isFirst ? theme.radius.card : 0,
+    borderBottomLeftRadius: isLast ? theme.radius.card : 0,
+    borderBottomRightRadius: isLast ? theme.radius.card : 0,
+    backgroundColor: theme.colors.surface,
+  }),
+}));

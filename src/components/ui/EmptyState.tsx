@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useIsLargeText } from '@/hooks/useFontScale';
+import type { IconName } from '@/theme/icon-name';
+
+import { AppText } from './AppText';
+import { Emblem } from './Emblem';
+
+interface EmptyStateProps {
+  icon?: IconName;
+  title: string;
+  text?: string;
+  /** The button for the next step. */
+  children?: ReactNode;
+}
+
+/** Centres itself in the free space. Its parent must scroll, because large text can exceed the screen. */
+export function EmptyState({ icon, title, text, children }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.container}>
+      <Emblem icon={icon} size={isLargeText ? 132 : 200} />
+      <View style={styles.texts}>
+        <AppText centered role="heading" variant="title">
+          {title}
+        </AppText>
+        {text !== undefined && (
+          <AppText centered color="textMuted">
+            {text}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: theme.spacing.xxl,
+    padding: theme.spacing.lg,
+  },
+  texts: { width: '100%', maxWidth: 326, gap: theme.spacing.md },
+}));

@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useIsLargeText } from '@/hooks/useFontScale';
+import type { ColorName } from '@/theme/themes';
+import { joinLabel } from '@/utils/join-label';
+
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
+import { Checkbox } from './Checkbox';
+import { Chevron } from './Chevron';
+import { IdSuffixChip } from './IdSuffixChip';
+
+interface PersonRowProps {
+  /** A person's installId, or with `isGroup` a chatId. */
+  id: string;
+  name: string;
+  isGroup?: boolean;
+  isInRange?: boolean;
+  suffix?: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  /** A button, badge or icon in place of the chevron. It moves below the name when text is large. */
+  trailing?: ReactNode;
+  /** Makes the whole row one control, so `trailing` must then not be pressable. */
+  onPress?: () => void;
+  /** Makes a pressable row a checkbox. */
+  checked?: boolean;
+  disabled?: boolean;
+  /** The screen reader's label of a pressable row. The default is the name, suffix and subtitle. */
+  label?: string;
+}
+
+export function PersonRow({
+  id,
+  name,
+  isGroup,
+  isInRange,
+  suffix,
+  subtitle,
+  subtitleColor = 'textMuted',
+  trailing,
+  onPress,
+  checked,
+  disabled,
+  label = joinLabel(name, suffix, subtitle),
+}: PersonRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const isCheckbox = checked !== undefined;
+
+  const content = (
+    <>
+      <Avatar id={id} name={name} isGroup={isGroup} isInRange={isInRange} />
+      <View style={styles.texts}>
+        <View style={[styles.nameLine, isLargeText && styles.wrappedNameLine]}>
+          <AppText variant="bodyStrong" numberOfLines={isLargeText ? undefined : 2} style={styles.name}>
+            {name}
+          </AppText>
+          {suffix !== undefined && <IdSuffixChip suffix={suffix} />}
+        </View>
+        {subtitle !== undefined && (
+          <AppText variant="detail" color={subtitleColor}>
+            {subtitle}
+          </AppText>
+        )}
+        {isLargeText && Boolean(trailing) && <View style={styles.stackedTrailing}>{trailing}</View>}
+      </View>
+      {!isLargeText && trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <AppPressable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      label={label}
+      aria-checked={checked}
+      feedback="dim"
+      haptic={isCheckbox ? 'selection' : undefined}
+      disabled={disabled}
+      style={styles.row}
+      onPress={() => onPress()}
+    >
+      {content}
+      {isCheckbox ? <Checkbox checked={checked} /> : !trailing && <Chevron />}
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+  },
+  texts: { flex: 1, gap: theme.spacing.xxs },
+  nameLine: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  wrappedNameLine: { flexWrap: 'wrap' },
+  name: { flexShrink: 1 },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: theme.spacing.xs },
+}));

@@ -1,0 +1,11 @@
+import { createContext } from 'react';
+
+import type { PlatformAdapters } from '@/platform/interfaces';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export const AdaptersContext = createContext<PlatformAdapters | null>(null);
+
+export function useAdapters(): PlatformAdapters {
+  return useRequiredContext(AdaptersContext, 'AdaptersContext');
+}

@@ -1,0 +1,47 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { AppStatus, PlatformAdapters } from '@/platform/interfaces';
+import type { NearbyState } from '@/services/connections/nearby-state';
+import { createServices, type Services } from '@/services/create-services';
+import type { Settings } from '@/services/settings/settings';
+
+import { createMirrorStore, type MirrorStore } from './mirror-store';
+import { createQueryClient, subscribeQueryClient } from './query-cache';
+import { createTransfersStore, type TransfersState } from './transfers.store';
+
+/** The services, with the in-memory state that follows them and must not outlive them. */
+export interface AppRuntime {
+  services: Services;
+  queryClient: QueryClient;
+  stores: {
+    appStatus: MirrorStore<AppStatus>;
+    nearby: MirrorStore<NearbyState>;
+    settings: MirrorStore<Settings>;
+    transfers: MirrorStore<TransfersState>;
+  };
+  dispose: () => void;
+}
+
+export async function createAppRuntime(adapters: PlatformAdapters): Promise<AppRuntime> {
+  const services = await createServices(adapters);
+  const { appState } = adapters;
+  const { connections, events, settings } = services;
+
+  const queryClient = createQueryClient();
+  const unsubscribeQueryClient = subscribeQueryClient(queryClient, events);
+  const stores = {
+    appStatus: createMirrorStore(appState.getStatus(), (setState) => appState.subscribe(setState)),
+    nearby: createMirrorStore(connections.getState(), (setState) => events.on('nearbyChanged', setState)),
+    settings: createMirrorStore(settings.getSettings(), (setState) => events.on('settingsChanged', setState)),
+    transfers: createTransfersStore(events),
+  };
+
+  function dispose(): void {
+    for (const store of Object.values(stores)) store.dispose();
+    unsubscribeQueryClient();
+    queryClient.clear();
+    services.dispose();
+  }
+
+  return { services, queryClient, stores, dispose };
+}
