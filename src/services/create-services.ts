@@ -8,6 +8,8 @@ import { PeerTransport } from '@/transport/peer-transport';
 import { deleteOrphanedFiles } from './attachments/attachment-files';
 import { AttachmentService } from './attachments/attachment-service';
 import { runBackgroundTask } from './background-task';
+import { BackupService } from './backup/backup-service';
+import { commitDeletion, completeStagedChanges } from './backup/staged-changes';
 import { ChatService } from './chats/chat-service';
 import { ConnectionService } from './connections/connection-service';
 import { ContactService } from './contacts/contact-service';
@@ -17,11 +19,11 @@ import { IdentityService } from './identity/identity-service';
 import { loadKeyPair } from './identity/load-key-pair';
 import { HistoryService } from './messages/history-service';
 import { MessageService } from './messages/message-service';
+import { PendingTasks } from './pending-tasks';
 import { SearchService } from './search/search-service';
 import type { ServiceContext, ServiceEvents } from './service-context';
 import { loadSettings } from './settings/settings';
 import { SettingsService } from './settings/settings-service';
-import { clearStoredKeys } from './storage-keys';
 
 export interface Services {
   events: Emitter<ServiceEvents>;
@@ -35,8 +37,12 @@ export interface Services {
   attachments: AttachmentService;
   groups: GroupService;
   search: SearchService;
-  /** Stops the transport and closes the database. No service may be called afterwards. */
-  dispose(): void;
+  backup: BackupService;
+  /**
+   * Stops the transport at once, and closes the database after the pending searches, copies and backups.
+   * No service may be called afterwards.
+   */
+  dispose(): Promise<void>;
 }
 
 async function startServices(adapters: PlatformAdapters, database: Database): Promise<Services> {
@@ -47,6 +53,7 @@ async function startServices(adapters: PlatformAdapters, database: Database): Pr
     adapters,
     database,
     events,
+    pendingTasks: new PendingTasks(),
     installId: deriveInstallId(keyPair.publicKey),
     getSettings: () => settings.getSettings(),
   };
@@ -57,6 +64,7 @@ async function startServices(adapters: PlatformAdapters, database: Database): Pr
   const identity = new IdentityService(context, keyPair);
   const connections = new ConnectionService(context, transport);
   const delivery = new DeliveryService(context, transport);
+  const backup = new BackupService(context, settings);
   delivery.start();
   // Discovery triggers the system's permission prompt, so it waits until onboarding has explained it.
   events.on('identityChanged', () => connections.start());
@@ -67,6 +75,7 @@ async function startServices(adapters: PlatformAdapters, database: Database): Pr
     identity,
     settings,
     connections,
+    backup,
     contacts: new ContactService(context),
     chats: new ChatService(context),
     history: new HistoryService(context),
@@ -74,20 +83,22 @@ async function startServices(adapters: PlatformAdapters, database: Database): Pr
     attachments: new AttachmentService(context),
     groups: new GroupService(context),
     search: new SearchService(context),
-    dispose(): void {
+    dispose(): Promise<void> {
+      backup.cancelOperation();
       delivery.dispose();
       connections.dispose();
       transport.dispose();
-      database.closeSync();
+      return context.pendingTasks.runWhenIdle(() => {
+        database.closeSync();
+        if (backup.isDeletionStaged) commitDeletion(adapters);
+      });
     },
   };
 }
 
 /** Builds one app instance. Instances share no state, so one process can run several. */
 export async function createServices(adapters: PlatformAdapters): Promise<Services> {
-  // The iOS keychain survives a reinstall, so its values without a database belong to an earlier install.
-  if (!adapters.databaseStorage.hasDatabase(DATABASE_NAME)) await clearStoredKeys(adapters);
-
+  await completeStagedChanges(adapters);
   const database = openMigratedDatabase(adapters.databaseStorage, DATABASE_NAME);
   try {
     return await startServices(adapters, database);

@@ -6,6 +6,7 @@ export const SECURE_KEYS = {
   privateKey: 'identityPrivateKey',
   appLock: 'appLock',
   passphraseHint: 'passphraseHint',
+  restoreMarker: 'restoreMarker',
 } as const;
 
 /** Removes every value that Earshot keeps outside the database and the file system. */
