@@ -14,7 +14,7 @@ const EMPTY_BYTES = new Uint8Array(0);
 export const TAG_BYTES = 16;
 
 /** One key and its nonce counter. The counter makes a lost, replayed or reordered message fail. */
-export class CipherState {
+class CipherState {
   private counter = 0;
 
   constructor(
@@ -87,7 +87,7 @@ class SymmetricState {
   }
 }
 
-export interface HandshakeOptions {
+interface HandshakeOptions {
   cipher: Cipher;
   prologue: Uint8Array;
   staticKeyPair: KeyPair;

@@ -22,7 +22,7 @@ const EVENT_NAMES = [
 ] as const;
 
 /** A `PeerTransport` with no services above it. */
-export interface TransportPeer {
+interface TransportPeer {
   deviceId: string;
   peerId: string;
   transport: PeerTransport;
