@@ -74,6 +74,8 @@ export const groupSnapshotSchema = z.object({
     .array(z.object({ installId: idSchema, displayName: displayNameSchema, joinedAt: timestampSchema }))
     .max(limits.MAX_GROUP_MEMBERS)
     .refine((members) => hasUniqueValues(members.map((member) => member.installId))),
+  /** The member whom this revision removes. Any other member that it omits has left. */
+  removedId: idSchema.optional(),
 });
 
 const receiptIdsSchema = z.array(idSchema).min(1).max(limits.MAX_RECEIPT_IDS);
