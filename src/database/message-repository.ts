@@ -94,10 +94,15 @@ export function deleteMessage(database: Database, message: MessageHeader): void 
   deleteAnnotations(database, message);
 }
 
+/** Keeps the reactions and votes that await their message, and the pins, which hold the chat's counter. */
 export function deleteChatMessages(database: Database, chatId: string): void {
-  for (const table of ['messages', 'reactions', 'votes']) {
-    database.runSync(`DELETE FROM ${table} WHERE chatId = ?`, [chatId]);
+  for (const table of ['reactions', 'votes']) {
+    database.runSync(
+      `DELETE FROM ${table} WHERE chatId = ? AND EXISTS (SELECT 1 FROM messages WHERE id = messageId)`,
+      [chatId],
+    );
   }
+  database.runSync('DELETE FROM messages WHERE chatId = ?', [chatId]);
 }
 
 /** Marks the unread messages up to and including `sequenceNumber` as read, and returns them. */
