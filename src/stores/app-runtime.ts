@@ -19,7 +19,7 @@ export interface AppRuntime {
     settings: MirrorStore<Settings>;
     transfers: MirrorStore<TransfersState>;
   };
-  dispose: () => void;
+  dispose: () => Promise<void>;
 }
 
 export async function createAppRuntime(adapters: PlatformAdapters): Promise<AppRuntime> {
@@ -36,11 +36,11 @@ export async function createAppRuntime(adapters: PlatformAdapters): Promise<AppR
     transfers: createTransfersStore(events),
   };
 
-  function dispose(): void {
+  async function dispose(): Promise<void> {
     for (const store of Object.values(stores)) store.dispose();
     unsubscribeQueryClient();
     queryClient.clear();
-    services.dispose();
+    await services.dispose();
   }
 
   return { services, queryClient, stores, dispose };

@@ -57,7 +57,7 @@ async function launchApp({ hub }: DeviceNetwork, phone: TestPhone) {
 
 /** Restarts `phone` as the whole `App`, and returns the same object with queries and user actions added. */
 export async function renderApp(network: DeviceNetwork, phone: TestPhone) {
-  phone.dispose();
+  await phone.dispose();
   // From here the App disposes the services, when Testing Library unmounts it.
   phone.dispose = jest.fn();
   const queries = within(await launchApp(network, phone));
@@ -99,7 +99,7 @@ export async function renderNewInstall(network: DeviceNetwork, prepareDevice?: (
   const deviceId = `device-${network.phones.length + 1}`;
   const device = createFakeDevice({ sqlJs: await loadSqlJs(), os, seed: deviceId });
   prepareDevice?.(device);
-  const phone = { deviceId, device, dispose(): void {} } as TestPhone;
+  const phone = { deviceId, device, async dispose() {} } as TestPhone;
   network.phones.push(phone);
   return renderApp(network, phone);
 }
