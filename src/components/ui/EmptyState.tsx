@@ -43,7 +43,8 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.spacing.xxl,
-    padding: theme.spacing.lg,
+    paddingHorizontal: theme.spacing.xs,
+    paddingVertical: theme.spacing.lg,
   },
   texts: { width: '100%', maxWidth: 326, gap: theme.spacing.md },
 }));

@@ -18,7 +18,7 @@ interface IconTileProps {
 export function IconTile({ icon, tone = 'primary', size = 32, round = false }: IconTileProps): ReactElement {
   return (
     <View style={styles.tile(tone, size, round)}>
-      <Icon name={icon} size={Math.round(size * (round ? 0.46 : 0.56))} color={TONE_COLORS[tone].content} />
+      <Icon name={icon} size={Math.round(size * (round ? 0.5 : 0.56))} color={TONE_COLORS[tone].content} />
     </View>
   );
 }

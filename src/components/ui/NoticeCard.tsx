@@ -11,10 +11,10 @@ import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 
 const TONE_ICONS: Record<Tone, IconName> = {
-  primary: 'checkmark',
-  warning: 'time-outline',
-  error: 'alert',
-  neutral: 'information',
+  primary: 'checkmark-circle',
+  warning: 'time',
+  error: 'alert-circle',
+  neutral: 'information-circle',
 };
 
 interface NoticeCardProps {

@@ -13,7 +13,7 @@ import { SectionHeading } from './SectionHeading';
 export interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
   value: string;
   /**
-   * `card` stands on a screen and `sheet` in a sheet, each below its label.
+   * `card` stands on a screen below its label, and `sheet` below the title of a sheet.
    * `row` is a row of a `Card`, with its label as the placeholder.
    */
   variant?: 'card' | 'sheet' | 'row';
@@ -85,7 +85,7 @@ export function TextField({
   }
   return (
     <View>
-      <SectionHeading title={inputProps.label} />
+      {variant === 'card' && <SectionHeading title={inputProps.label} />}
       <View style={styles.frame(variant === 'sheet' ? 'background' : 'surface')}>
         {content}
         {(isFocused || error !== undefined) && (
