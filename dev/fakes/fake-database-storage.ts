@@ -19,7 +19,7 @@ export class FakeDatabaseStorage implements DatabaseStorage {
   /** An earlier connection to `name` ends as it does when the process is killed. */
   openDatabase(name: string): Database {
     const content = this.files.has(name) ? this.exportDatabase(name) : undefined;
-    this.deleteDatabase(name);
+    this.files.get(name)?.engine.close();
     // A new engine has the default pragmas.
     const engine = new this.sqlJs.Database(content);
     const connection = new FakeDatabase(engine, this.disk);

@@ -10,6 +10,7 @@ export function PhoneScreen({ device }: { device: PreviewDevice }): ReactElement
   return (
     <div className="phone-frame">
       <div className="phone-screen" data-testid={`${device.id}-screen`} data-background={isInBackground}>
+        <img className="splash" src="/emblem.svg" alt="" width={88} height={88} />
         <iframe key={restartCount} name={device.id} title={device.label} src={`/?frame=${device.id}`} />
         <StatusBar />
         {picker && <PickerDialog label={`${device.label} picker`} picker={picker} />}

@@ -15,7 +15,15 @@
   transform-origin: top left;
 }
 
+/* Shows through the iframe until the app draws its background. */
+.splash {
+  position: absolute;
+  inset: 0;
+  margin: auto;
+}
+
 .phone-screen iframe {
+  position: relative;
   display: block;
   width: 100%;
   height: 100%;

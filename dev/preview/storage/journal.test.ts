@@ -22,6 +22,16 @@ test('replays committed statements only', async () => {
   expect(replayedDatabase.getAllSync('SELECT text FROM notes', [])).toEqual([{ text: 'committed' }]);
 });
 
+test('keeps a database that was opened more than once', async () => {
+  const journal: JournalEntry[] = [];
+  (await startDevice(journal)).databaseStorage.openDatabase('notes.db').execSync('PRAGMA user_version = 3');
+  (await startDevice(journal)).databaseStorage.openDatabase('notes.db');
+
+  const database = (await startDevice(journal)).databaseStorage.openDatabase('notes.db');
+
+  expect(database.getFirstSync('PRAGMA user_version', [])).toEqual({ user_version: 3 });
+});
+
 test('replays the deletion of a database that an earlier process left open', async () => {
   const journal: JournalEntry[] = [];
   (await startDevice(journal)).databaseStorage.openDatabase('notes.db');

@@ -22,7 +22,11 @@ export class Phone {
   }
 
   async waitUntilStarted(): Promise<void> {
-    await this.app.locator('html[data-started]').waitFor({ state: 'attached', timeout: STARTUP_TIMEOUT_MS });
+    const pageError = await Promise.race([
+      new Promise<Error>((resolve) => this.screen.page().once('pageerror', resolve)),
+      this.app.locator('html[data-started]').waitFor({ state: 'attached', timeout: STARTUP_TIMEOUT_MS }),
+    ]);
+    if (pageError) throw pageError;
   }
 
   /** A string must equal the whole accessible name. */
