@@ -27,6 +27,13 @@ export class FakeDatabaseStorage implements DatabaseStorage {
     return connection;
   }
 
+  /** sql.js has one connection for each database, so the snapshot is a copy. */
+  openSnapshot(name: string): Database {
+    const engine = new this.sqlJs.Database(this.getFile(name).engine.export());
+    engine.exec('PRAGMA query_only = ON');
+    return new FakeDatabase(engine, this.disk, () => engine.close());
+  }
+
   hasDatabase(name: string): boolean {
     return this.files.has(name);
   }

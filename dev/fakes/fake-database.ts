@@ -2,7 +2,8 @@ import type { Database as SqlJsDatabase, Statement } from 'sql.js';
 import type { Database, SqlValue } from '@/platform/interfaces';
 import type { FakeDisk } from './fake-disk';
 
-const WRITE_KEYWORD_PATTERN = /\b(INSERT|UPDATE|DELETE|REPLACE\s+INTO|CREATE|ALTER|DROP|VACUUM)\b/i;
+/** Case-sensitive, because a query can contain a value such as 'delete'. */
+const WRITE_KEYWORD_PATTERN = /\b(INSERT|UPDATE|DELETE|REPLACE\s+INTO|CREATE|ALTER|DROP|VACUUM)\b/;
 
 export function isWriteStatement(source: string): boolean {
   return WRITE_KEYWORD_PATTERN.test(source);
@@ -16,6 +17,7 @@ export class FakeDatabase implements Database {
   constructor(
     private readonly engine: SqlJsDatabase,
     private readonly disk: FakeDisk,
+    private readonly onClose?: () => void,
   ) {}
 
   execSync(source: string): void {
@@ -49,6 +51,7 @@ export class FakeDatabase implements Database {
   closeSync(): void {
     this.assertOpen();
     this.isOpen = false;
+    this.onClose?.();
   }
 
   private executeStatement<Result>(

@@ -12,7 +12,7 @@ export function createBrowserAdapters(device: FakeDevice, host: DeviceHost): Pla
   const audio = new BrowserAudio(fileSystem, permissions);
   fileSystem.getImageUri = createImageUriResolver(fileSystem);
   system.languageCodes = [host.options.language];
-  system.copyText = (text) => navigator.clipboard.writeText(text);
+  system.copyText = (text) => window.parent.navigator.clipboard.writeText(text);
   system.logError = (error) => console.error(error);
   system.hideSplashScreen = () => document.documentElement.setAttribute('data-started', '');
 

@@ -3,7 +3,7 @@ import type { DeviceStorage } from './device-storage';
 import { recordJournal, replayJournal } from './journal';
 import { applySnapshot, createSnapshot } from './snapshot';
 
-const MAX_JOURNAL_ENTRIES = 1000;
+const MAX_JOURNAL_ENTRIES = 200;
 
 /** Loads the stored data into `device`, and stores every later write. */
 export async function connectStorage(device: FakeDevice, storage: DeviceStorage): Promise<void> {
