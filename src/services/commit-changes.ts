@@ -30,6 +30,13 @@ export interface Transaction extends ServiceContext {
 }
 
 function emitChanges({ events, changes }: Transaction): void {
+  // Delivery is told first, so a failing listener of the other events cannot hold back a message.
+  if (changes.outboxRecipientIds.size > 0) {
+    events.emit('outboxChanged', {
+      recipientIds: [...changes.outboxRecipientIds],
+      hasReplacedItem: changes.hasReplacedOutboxItem,
+    });
+  }
   if (changes.chatIds.size > 0 || changes.contactIds.size > 0) {
     events.emit('dataChanged', {
       chatIds: [...changes.chatIds],
@@ -37,15 +44,16 @@ function emitChanges({ events, changes }: Transaction): void {
       contactIds: [...changes.contactIds],
     });
   }
-  if (changes.outboxRecipientIds.size > 0) {
-    events.emit('outboxChanged', {
-      recipientIds: [...changes.outboxRecipientIds],
-      hasReplacedItem: changes.hasReplacedOutboxItem,
-    });
-  }
   for (const [chatId, messageId] of changes.receivedMessageIdsByChatId) {
     events.emit('messageReceived', { chatId, messageId });
   }
+}
+
+/** SQLite refuses a checkpoint while a search is reading on the same connection. */
+function scheduleLogTruncation(context: ServiceContext): void {
+  void context.pendingTasks.runWhenIdle(() =>
+    runBackgroundTask(context, () => truncateWriteAheadLog(context.database)),
+  );
 }
 
 /** Runs `task` in one database transaction. After the commit it deletes files and emits the change events. */
@@ -66,7 +74,7 @@ export function commitChanges<Result>(
 
   // An error from here on must not reach the caller, who would repeat or undo a committed change.
   runBackgroundTask(context, () => deleteAttachmentFiles(context, [...changes.deletedFilePaths]));
-  if (changes.hasErasedContent) runBackgroundTask(context, () => truncateWriteAheadLog(database));
+  if (changes.hasErasedContent) scheduleLogTruncation(context);
   runBackgroundTask(context, () => emitChanges(transaction));
   return result;
 }

@@ -109,12 +109,12 @@ export class DeviceNetwork {
     const wasFull = disk.isFull;
     // A killed process writes nothing while it ends.
     disk.isFull = true;
-    phone.dispose();
+    await phone.dispose();
     disk.isFull = wasFull;
     Object.assign(phone, await createServices({ ...phone.device, nearby }));
   }
 
-  dispose(): void {
-    for (const phone of this.phones.splice(0)) phone.dispose();
+  async dispose(): Promise<void> {
+    await Promise.all(this.phones.splice(0).map((phone) => phone.dispose()));
   }
 }

@@ -5,9 +5,9 @@ import { loadSqlJs } from './load-sql-js';
 
 const networks: DeviceNetwork[] = [];
 
-afterEach(() => {
+afterEach(async () => {
   const phones = networks.flatMap((network) => network.phones);
-  for (const network of networks.splice(0)) network.dispose();
+  for (const network of networks.splice(0)) await network.dispose();
   expect(phones.flatMap((phone) => phone.device.system.loggedErrors)).toEqual([]);
 });
 
@@ -25,6 +25,14 @@ export async function createConnectedPair(options?: NetworkOptions) {
   const recipient = await network.addPhone('Elif');
   const chatId = await network.connectPhones(sender, recipient);
   return { network, hub: network.hub, sender, recipient, chatId };
+}
+
+/** Returns a connected pair whose recipient has received one text from the sender. */
+export async function createDeliveredMessage(text = 'hi') {
+  const pair = await createConnectedPair();
+  const messageId = pair.sender.messages.sendText(pair.chatId, text);
+  await pair.network.settleTraffic();
+  return { ...pair, messageId };
 }
 
 export function listMessages(phone: TestPhone, chatId: string) {

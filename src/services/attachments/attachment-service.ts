@@ -31,37 +31,8 @@ export class AttachmentService {
    * Sends one message for each photo: the first carries the quote and the last the caption.
    * The sources are deleted after success and kept after a failure, for another attempt.
    */
-  async sendPhotos(
-    chatId: string,
-    photos: ImageFile[],
-    { caption = '', replyToId }: PhotoOptions = {},
-  ): Promise<string[]> {
-    const images: ImageFile[] = [];
-    try {
-      for (const photo of photos)
-        images.push(await encodePhoto(this.context.adapters.imageEncoder, photo.uri));
-      const attachments = images.map(({ uri, width, height }, index): OutgoingAttachment => ({
-        chatId,
-        sourceUri: uri,
-        content: {
-          kind: 'photo',
-          text: index === images.length - 1 ? sanitizeText(caption) || undefined : undefined,
-          replyToId: index === 0 ? replyToId : undefined,
-          attachment: {
-            fileName: 'photo.jpg',
-            mime: 'image/jpeg',
-            sizeBytes: this.measureSource(uri),
-            width,
-            height,
-          },
-        },
-      }));
-      const messageIds = await sendAttachments(this.context, attachments);
-      this.deleteTemporaryFiles(photos);
-      return messageIds;
-    } finally {
-      this.deleteTemporaryFiles(images);
-    }
+  sendPhotos(chatId: string, photos: ImageFile[], options: PhotoOptions = {}): Promise<string[]> {
+    return this.context.pendingTasks.trackTask(() => this.encodeAndSendPhotos(chatId, photos, options));
   }
 
   /** The recording is deleted after success and kept after a failure, for another attempt. */
@@ -101,7 +72,8 @@ export class AttachmentService {
     const copyUri = directoryUri + encodeURIComponent(createSafeFileName(attachment.metadata.fileName));
     fileSystem.deleteDirectory(directoryUri);
     fileSystem.createDirectory(directoryUri);
-    await fileSystem.copyFile(getAttachmentUri(context, attachment.localPath), copyUri);
+    const sourceUri = getAttachmentUri(context, attachment.localPath);
+    await context.pendingTasks.trackTask(() => fileSystem.copyFile(sourceUri, copyUri));
     await sharing.shareFile(copyUri, attachment.metadata.mime);
   }
 
@@ -109,6 +81,39 @@ export class AttachmentService {
   deleteTemporaryFiles(files: { uri: string }[]): void {
     for (const { uri } of files)
       runBackgroundTask(this.context, () => this.context.adapters.fileSystem.deleteFile(uri));
+  }
+
+  private async encodeAndSendPhotos(
+    chatId: string,
+    photos: ImageFile[],
+    { caption = '', replyToId }: PhotoOptions,
+  ): Promise<string[]> {
+    const images: ImageFile[] = [];
+    try {
+      for (const photo of photos)
+        images.push(await encodePhoto(this.context.adapters.imageEncoder, photo.uri));
+      const attachments = images.map(({ uri, width, height }, index): OutgoingAttachment => ({
+        chatId,
+        sourceUri: uri,
+        content: {
+          kind: 'photo',
+          text: index === images.length - 1 ? sanitizeText(caption) || undefined : undefined,
+          replyToId: index === 0 ? replyToId : undefined,
+          attachment: {
+            fileName: 'photo.jpg',
+            mime: 'image/jpeg',
+            sizeBytes: this.measureSource(uri),
+            width,
+            height,
+          },
+        },
+      }));
+      const messageIds = await sendAttachments(this.context, attachments);
+      this.deleteTemporaryFiles(photos);
+      return messageIds;
+    } finally {
+      this.deleteTemporaryFiles(images);
+    }
   }
 
   private async sendSource(

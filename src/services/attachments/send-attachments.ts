@@ -20,8 +20,7 @@ export interface OutgoingAttachment {
   sourceUri: string;
 }
 
-/** Copies each source into the data directory, then sends all the messages or none. Returns their ids. */
-export async function sendAttachments(
+async function copyAndSendAttachments(
   context: ServiceContext,
   attachments: OutgoingAttachment[],
 ): Promise<string[]> {
@@ -54,4 +53,12 @@ export async function sendAttachments(
     runBackgroundTask(context, () => deleteAttachmentFiles(context, localPaths));
     throw error;
   }
+}
+
+/** Copies each source into the data directory, then sends all the messages or none. Returns their ids. */
+export function sendAttachments(
+  context: ServiceContext,
+  attachments: OutgoingAttachment[],
+): Promise<string[]> {
+  return context.pendingTasks.trackTask(() => copyAndSendAttachments(context, attachments));
 }

@@ -12,7 +12,11 @@ export class SearchService {
   constructor(private readonly context: ServiceContext) {}
 
   /** Returns the newest messages that contain every word of `query`. Locked chats are not searched. */
-  async searchMessages(query: string, limit: number = DEFAULT_RESULT_LIMIT): Promise<MessageSearchResult[]> {
+  searchMessages(query: string, limit: number = DEFAULT_RESULT_LIMIT): Promise<MessageSearchResult[]> {
+    return this.context.pendingTasks.trackTask(() => this.findMessages(query, limit));
+  }
+
+  private async findMessages(query: string, limit: number): Promise<MessageSearchResult[]> {
     const { database } = this.context;
     const terms = splitSearchTerms(query);
     if (terms.length === 0) return [];
