@@ -5,6 +5,7 @@ import type { NearbyState } from '@/services/connections/nearby-state';
 import { createServices, type Services } from '@/services/create-services';
 import type { Settings } from '@/services/settings/settings';
 
+import { createLockStore, type LockStore } from './lock.store';
 import { createMirrorStore, type MirrorStore } from './mirror-store';
 import { createQueryClient, subscribeQueryClient } from './query-cache';
 import { createTransfersStore, type TransfersState } from './transfers.store';
@@ -15,6 +16,7 @@ export interface AppRuntime {
   queryClient: QueryClient;
   stores: {
     appStatus: MirrorStore<AppStatus>;
+    lock: LockStore;
     nearby: MirrorStore<NearbyState>;
     settings: MirrorStore<Settings>;
     transfers: MirrorStore<TransfersState>;
@@ -31,6 +33,7 @@ export async function createAppRuntime(adapters: PlatformAdapters): Promise<AppR
   const unsubscribeQueryClient = subscribeQueryClient(queryClient, events);
   const stores = {
     appStatus: createMirrorStore(appState.getStatus(), (setState) => appState.subscribe(setState)),
+    lock: createLockStore(adapters, services),
     nearby: createMirrorStore(connections.getState(), (setState) => events.on('nearbyChanged', setState)),
     settings: createMirrorStore(settings.getSettings(), (setState) => events.on('settingsChanged', setState)),
     transfers: createTransfersStore(events),
