@@ -7,17 +7,23 @@ export interface GroupEvent {
   event: SystemEvent;
 }
 
+interface SnapshotOrigin {
+  /** The admin who published the snapshot. */
+  actorId: string;
+  removedId?: string;
+}
+
 /** Returns the members of `group` that `otherGroup` does not have. */
 export function subtractMembers(group: Group, otherGroup: Group): SnapshotMember[] {
   const otherIds = new Set(otherGroup.members.map((member) => member.installId));
   return group.members.filter((member) => !otherIds.has(member.installId));
 }
 
-/** Returns the system messages that the device `ownId` shows for a snapshot published by `actorId`. */
+/** Returns the system messages that the device `ownId` shows for a snapshot. */
 export function listGroupEvents(
   previous: Group | null,
   current: Group,
-  actorId: string,
+  { actorId, removedId }: SnapshotOrigin,
   ownId: string,
 ): GroupEvent[] {
   const toParticipant = ({ installId, displayName }: SnapshotMember): Participant => ({
@@ -40,16 +46,19 @@ export function listGroupEvents(
 
   const added = subtractMembers(current, previous).map(toParticipant);
   const departed = subtractMembers(previous, current).map(toParticipant);
-  const removed = departed.filter((member) => member.installId !== actorId);
+  const removed = departed.filter((member) => member.installId === removedId);
 
   const events: SystemEvent[] = [];
   if (current.name !== previous.name) events.push({ type: 'renamed', name: current.name });
   if (current.description !== previous.description) events.push({ type: 'descriptionChanged' });
   if (added.length > 0) events.push({ type: 'added', members: added });
   if (removed.length > 0) events.push({ type: 'removed', members: removed });
-  if (departed.length > removed.length) events.push({ type: 'left' });
 
-  const groupEvents = events.map((event) => ({ actorId, event }));
+  // A snapshot also omits a member whose leave has reached the admin but not yet this device.
+  const leaveEvents = departed
+    .filter((member) => member.installId !== removedId)
+    .map((member): GroupEvent => ({ actorId: member.installId, event: { type: 'left' } }));
+  const groupEvents = [...leaveEvents, ...events.map((event) => ({ actorId, event }))];
   const admin = current.members.find((member) => member.installId === current.adminId);
   if (admin && current.adminId !== previous.adminId) {
     groupEvents.push({ actorId: admin.installId, event: { type: 'adminChanged' } });

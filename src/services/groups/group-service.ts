@@ -41,9 +41,12 @@ export class GroupService {
   }
 
   removeMember(chatId: string, memberId: string): void {
+    if (memberId === this.context.installId) {
+      throw new AppError('invalidInput', `memberId ${memberId} is this device, which must use leaveGroup`);
+    }
     const snapshot = this.createNextSnapshot(chatId);
     const members = snapshot.members.filter((member) => member.installId !== memberId);
-    this.commitSnapshot(chatId, { ...snapshot, members });
+    this.commitSnapshot(chatId, { ...snapshot, members, removedId: memberId });
   }
 
   leaveGroup(chatId: string): void {

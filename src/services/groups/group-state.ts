@@ -82,7 +82,12 @@ export function applySnapshot(
   for (const member of previous ? subtractMembers(previous, current) : []) {
     stopDeliveryToMember(transaction, chatId, member.installId);
   }
-  for (const event of listGroupEvents(previous, current, actorId, installId)) {
+  for (const event of listGroupEvents(
+    previous,
+    current,
+    { actorId, removedId: snapshot.removedId },
+    installId,
+  )) {
     appendSystemMessage(transaction, chatId, event);
   }
 
@@ -101,9 +106,9 @@ export function applySnapshot(
 export function publishSnapshot(
   transaction: Transaction,
   chatId: string,
-  { revision, name, description, members }: GroupSnapshot,
+  { revision, name, description, members, removedId }: GroupSnapshot,
 ): void {
-  const body = { revision, name, description, members };
+  const body = { revision, name, description, members, removedId };
   const previousMembers = getGroup(transaction.database, chatId)?.members ?? [];
   applySnapshot(transaction, chatId, body, transaction.installId);
   const envelope = createChatEnvelope(transaction, { id: chatId, revision }, { type: 'group_update', body });
