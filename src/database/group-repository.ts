@@ -68,7 +68,7 @@ export function insertEndedMembership(
   ]);
 }
 
-interface GroupAccess extends Pick<Group, 'revision' | 'adminId' | 'membership'> {
+export interface GroupAccess extends Pick<Group, 'revision' | 'adminId' | 'membership'> {
   isSenderMember: 0 | 1;
 }
 

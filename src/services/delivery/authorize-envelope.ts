@@ -1,17 +1,23 @@
-import { getGroupAccess } from '@/database/group-repository';
+import { getAttachment } from '@/database/attachment-repository';
+import { getGroupAccess, type GroupAccess } from '@/database/group-repository';
 import type { Database } from '@/platform/interfaces';
 import type { ChatEnvelope } from '@/protocol/envelope';
 import { isGroupId, isIdOfSender } from '@/protocol/ids';
 
 /** `defer` means that a snapshot which has not arrived yet may authorize the envelope. */
-type Authorization = 'apply' | 'defer' | 'reject';
+export type Authorization = 'apply' | 'defer' | 'reject';
 
-export function authorizeGroupEnvelope(database: Database, envelope: ChatEnvelope): Authorization {
+/** Whether `envelope` is a snapshot or a leave. */
+export function isGroupChange(envelope: ChatEnvelope): boolean {
+  return envelope.type === 'group_update' || (envelope.type === 'msg' && envelope.body.kind === 'system');
+}
+
+/** A null `group` is unknown on this device. */
+export function authorizeGroupEnvelope(group: GroupAccess | null, envelope: ChatEnvelope): Authorization {
   if (envelope.groupRevision === undefined) return 'reject';
   // A read receipt changes only the receipts of its own sender.
   if (envelope.type === 'receipt') return 'apply';
 
-  const group = getGroupAccess(database, envelope.chatId, envelope.from);
   if (envelope.type === 'group_update') {
     if (group && envelope.body.revision <= group.revision) return 'reject';
     // A device outside the group cannot know the current admin. Every connected peer is a known contact.
@@ -22,6 +28,10 @@ export function authorizeGroupEnvelope(database: Database, envelope: ChatEnvelop
   return !group || envelope.groupRevision > group.revision ? 'defer' : 'reject';
 }
 
+function isTransferCancellation(database: Database, envelope: ChatEnvelope): boolean {
+  return envelope.type === 'delete' && getAttachment(database, envelope.body.messageId)?.complete === false;
+}
+
 /** `directChatId` is the id of the direct chat between this device and the sender. */
 export function authorizeEnvelope(
   database: Database,
@@ -30,9 +40,11 @@ export function authorizeEnvelope(
 ): Authorization {
   const isAuthorOnly = envelope.type === 'edit' || envelope.type === 'delete';
   if (isAuthorOnly && !isIdOfSender(envelope.body.messageId, envelope.from)) return 'reject';
-  if (isGroupId(envelope.chatId)) return authorizeGroupEnvelope(database, envelope);
+  if (isGroupId(envelope.chatId)) {
+    // A former member can still cancel a transfer, or the partial file would wait for its bytes forever.
+    if (isTransferCancellation(database, envelope)) return 'apply';
+    return authorizeGroupEnvelope(getGroupAccess(database, envelope.chatId, envelope.from), envelope);
+  }
 
-  const isGroupOnly =
-    envelope.type === 'group_update' || (envelope.type === 'msg' && envelope.body.kind === 'system');
-  return envelope.chatId === directChatId && !isGroupOnly ? 'apply' : 'reject';
+  return envelope.chatId === directChatId && !isGroupChange(envelope) ? 'apply' : 'reject';
 }

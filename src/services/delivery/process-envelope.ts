@@ -4,6 +4,8 @@ import {
   insertReceivedEnvelope,
   listDeferredEnvelopes,
 } from '@/database/envelope-repository';
+import { getGroupAccess, type GroupAccess } from '@/database/group-repository';
+import type { Database } from '@/platform/interfaces';
 import type { ChatEnvelope } from '@/protocol/envelope';
 
 import type { Transaction } from '../commit-changes';
@@ -15,7 +17,12 @@ import { applyVote } from '../messages/polls';
 import { applyReaction } from '../messages/reactions';
 import { applyReadReceipt } from '../messages/read-receipts';
 import { storeMessage } from '../messages/store-message';
-import { authorizeEnvelope, authorizeGroupEnvelope } from './authorize-envelope';
+import {
+  type Authorization,
+  authorizeEnvelope,
+  authorizeGroupEnvelope,
+  isGroupChange,
+} from './authorize-envelope';
 import { deferEnvelope, discardDeferredEnvelope } from './defer-envelope';
 
 function applyEnvelope(transaction: Transaction, envelope: ChatEnvelope): void {
@@ -42,20 +49,44 @@ function applyEnvelope(transaction: Transaction, envelope: ChatEnvelope): void {
   }
 }
 
-/** Checks the deferred envelopes of a group again, in arrival order, after the group changed. */
-export function processDeferredEnvelopes(transaction: Transaction, chatId: string): void {
+/** Returns a function that authorizes envelopes until the group changes, with one query for each sender. */
+function createAuthorizer(database: Database, chatId: string): (envelope: ChatEnvelope) => Authorization {
+  const accessBySenderId = new Map<string, GroupAccess | null>();
+  return (envelope) => {
+    const access = accessBySenderId.get(envelope.from) ?? getGroupAccess(database, chatId, envelope.from);
+    accessBySenderId.set(envelope.from, access);
+    return authorizeGroupEnvelope(access, envelope);
+  };
+}
+
+/** Stops after an envelope that changes the group, and returns the envelopes that need another pass. */
+function runDeferredPass(
+  transaction: Transaction,
+  chatId: string,
+  envelopes: ChatEnvelope[],
+): ChatEnvelope[] {
   const { database } = transaction;
-  for (const envelope of listDeferredEnvelopes(database, chatId)) {
-    const authorization = authorizeGroupEnvelope(database, envelope);
-    if (authorization === 'reject' || hasReceivedEnvelope(database, envelope.id)) {
+  const getAuthorization = createAuthorizer(database, chatId);
+  const skippedEnvelopes: ChatEnvelope[] = [];
+  for (const [index, envelope] of envelopes.entries()) {
+    const authorization = getAuthorization(envelope);
+    if (authorization === 'defer') {
+      skippedEnvelopes.push(envelope);
+    } else if (authorization === 'reject' || hasReceivedEnvelope(database, envelope.id)) {
       discardDeferredEnvelope(transaction, envelope);
-    } else if (authorization === 'apply') {
+    } else {
       deleteDeferredEnvelope(database, envelope.id);
       applyEnvelope(transaction, envelope);
-      // The snapshot can authorize envelopes that this pass has already skipped.
-      if (envelope.type === 'group_update') return processDeferredEnvelopes(transaction, chatId);
+      if (isGroupChange(envelope)) return skippedEnvelopes.concat(envelopes.slice(index + 1));
     }
   }
+  return [];
+}
+
+/** Checks the deferred envelopes of a group again, in arrival order, after the group changed. */
+export function processDeferredEnvelopes(transaction: Transaction, chatId: string): void {
+  let envelopes = listDeferredEnvelopes(transaction.database, chatId);
+  while (envelopes.length > 0) envelopes = runDeferredPass(transaction, chatId, envelopes);
 }
 
 /** Applies or defers `envelope` at most once. Returns false when it is rejected. */
