@@ -1,0 +1,80 @@
+import { ATTACHMENT_DIRECTORY } from '@/services/attachments/attachment-files';
+
+import {
+  createTestBytes,
+  getAttachment,
+  hashAttachment,
+  hashBytes,
+  sendTestFile,
+} from '../helpers/attachments';
+import type { TestPhone } from '../helpers/device-network';
+import { getStatus } from '../helpers/test-network';
+import { createConnectedGroup, createGroupWithUnannouncedMember } from './group-network';
+
+/** Takes 10 s on the `bluetooth` profile. */
+const SLOW_FILE_BYTES = 1_000_000;
+
+function listAttachmentFiles({ device: { fileSystem } }: TestPhone) {
+  return fileSystem.listFileUris(fileSystem.dataDirectoryUri + ATTACHMENT_DIRECTORY);
+}
+
+test('stores an attachment once, however many members wait for it', async () => {
+  const { network, deniz, chatId } = await createConnectedGroup();
+  await network.setInRange(deniz, false);
+
+  await sendTestFile(deniz, chatId);
+
+  expect(deniz.chats.listQueuedRecipientIds(chatId)).toHaveLength(2);
+  expect(deniz.device.fileSystem.listFileUris()).toHaveLength(1);
+});
+
+test('delivers the same bytes to every member', async () => {
+  const { network, deniz, elif, mert, chatId } = await createConnectedGroup();
+  const bytes = createTestBytes();
+
+  const messageId = await sendTestFile(deniz, chatId, { bytes });
+  await network.settleTraffic();
+
+  for (const phone of [elif, mert]) expect(hashAttachment(phone, messageId)).toBe(hashBytes(bytes));
+});
+
+test('receives the bytes of a deferred attachment', async () => {
+  const { network, deniz, mert, jonas, chatId } = await createGroupWithUnannouncedMember();
+  const messageId = await sendTestFile(jonas, chatId);
+  await network.settleTraffic();
+  expect(mert.history.getMessage(messageId)).toBeNull();
+
+  await network.setInRange(jonas, false);
+  await network.restartPhone(mert);
+  await network.setLinkInRange(deniz, mert, true);
+
+  expect(getAttachment(mert, messageId).transfer).toBe('done');
+  expect(hashAttachment(mert, messageId)).toBe(hashAttachment(jonas, messageId));
+});
+
+test('completes a transfer that began while its message was deferred', async () => {
+  const { network, deniz, mert, jonas, chatId } = await createGroupWithUnannouncedMember({
+    linkProfile: 'bluetooth',
+  });
+  const messageId = await sendTestFile(jonas, chatId, { bytes: createTestBytes(SLOW_FILE_BYTES) });
+  await network.settleTraffic();
+  await network.setLinkInRange(deniz, mert, true);
+  expect(getAttachment(mert, messageId).transfer).toBe('sending');
+
+  await network.waitUntil(() => getStatus(jonas, messageId) === 'delivered');
+
+  expect(hashAttachment(mert, messageId)).toBe(hashAttachment(jonas, messageId));
+});
+
+test('removes a partial file whose sender left and deleted the chat', async () => {
+  const { network, elif, mert, chatId } = await createConnectedGroup({ linkProfile: 'bluetooth' });
+  const messageId = await sendTestFile(mert, chatId, { bytes: createTestBytes(SLOW_FILE_BYTES) });
+  await network.settleTraffic();
+
+  mert.groups.leaveGroup(chatId);
+  mert.groups.deleteGroupChat(chatId);
+  await network.settleTraffic();
+
+  expect(elif.history.getMessage(messageId)).toMatchObject({ deleted: true });
+  expect(listAttachmentFiles(elif)).toEqual([]);
+});
