@@ -11,6 +11,17 @@ describe('drafts', () => {
     expect(sender.chats.getDraft(chatId)).toEqual(draft);
   });
 
+  test('are autosaved without a change event', async () => {
+    const { sender, chatId } = await createConnectedPair();
+    const onDataChanged = jest.fn();
+    sender.events.on('dataChanged', onDataChanged);
+
+    sender.chats.autosaveDraft(chatId, { text: 'typing', replyToId: null });
+
+    expect(sender.chats.getDraft(chatId).text).toBe('typing');
+    expect(onDataChanged).not.toHaveBeenCalled();
+  });
+
   test('are cleared by a send', async () => {
     const { sender, chatId, messageId } = await createDeliveredMessage();
     sender.chats.saveDraft(chatId, { text: 'hi', replyToId: messageId });

@@ -57,6 +57,11 @@ export class ChatService {
     this.changeChat(chatId, ({ database }) => updateDraft(database, chatId, draft));
   }
 
+  /** Stores the draft without a change event, so that typing refreshes no query. */
+  autosaveDraft(chatId: string, draft: Draft): void {
+    updateDraft(this.context.database, chatId, draft);
+  }
+
   setLocked(chatId: string, locked: boolean): void {
     this.changeChat(chatId, ({ database }) => updateChatLocked(database, chatId, locked));
   }
