@@ -116,7 +116,7 @@ export class OutboxSender {
     updateReceiptsSentAt(context.database, peerId, messageIds, context.adapters.clock.getTime());
   }
 
-  private markSent(items: SentItem[]): void {
+  private markSent(items: OutboxItem[]): void {
     const messageItems = items.filter((item) => item.messageId === item.id);
     if (messageItems.length === 0) return;
     commitChanges(this.channel.context, (transaction) => {
