@@ -67,6 +67,10 @@
   padding: 18px 24px 24px;
 }
 
+.wide .phone {
+  flex: 0 1 max(340px, var(--phone-width) * var(--phone-scale));
+}
+
 .wide .phone-frame {
   margin-top: 14px;
   border-radius: calc(44px * var(--phone-scale));

@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { i18n } from 'i18next';
 import { createI18n } from '@/i18n/create-i18n';
 import type { PreviewOptions } from '../../../dev/preview/options';
@@ -15,10 +15,19 @@ interface PreviewFixtures {
     scenario: PreviewOptions['scenario'],
     options?: Partial<PreviewOptions>,
   ): Promise<[Phone, Phone, Phone]>;
+  /** Starts only the first phone, which is faster. Nobody is nearby. */
+  openPhone(scenario: PreviewOptions['scenario'], options?: Partial<PreviewOptions>): Promise<Phone>;
   /** Translates into the project's language. */
   t: i18n['t'];
   /** A test fails unless this ends empty, so one that provokes an error removes it. */
   consoleErrors: string[];
+}
+
+async function loadPreview(page: Page, options: Partial<PreviewOptions>): Promise<void> {
+  // Against `npm run dev`, a file saved during a test would otherwise reload the app.
+  await page.routeWebSocket(/\/(hot|message)\b/, () => {});
+  const parameters = Object.entries(options).map(([name, value]) => [name, String(value)]);
+  await page.goto(`/?${new URLSearchParams(parameters)}`);
 }
 
 export const test = baseTest.extend<PreviewTestOptions & PreviewFixtures>({
@@ -39,17 +48,22 @@ export const test = baseTest.extend<PreviewTestOptions & PreviewFixtures>({
     { auto: true },
   ],
 
-  openScenario: async ({ page, previewOptions }, provide) => {
-    // Against `npm run dev`, a file saved during a test would otherwise reload the app.
-    await page.routeWebSocket(/\/(hot|message)\b/, () => {});
-    await provide(async (scenario, options) => {
-      const parameters = Object.entries({ ...previewOptions, ...options, scenario });
-      await page.goto(`/?${new URLSearchParams(parameters.map(([name, value]) => [name, String(value)]))}`);
+  openScenario: ({ page, previewOptions }, provide) =>
+    provide(async (scenario, options) => {
+      await loadPreview(page, { ...previewOptions, ...options, scenario });
       const phones: [Phone, Phone, Phone] = [new Phone(page, 1), new Phone(page, 2), new Phone(page, 3)];
       await Promise.all(phones.map((phone) => phone.waitUntilStarted()));
       return phones;
-    });
-  },
+    }),
+
+  openPhone: ({ page, previewOptions }, provide) =>
+    provide(async (scenario, options) => {
+      await page.route(/frame=device-[23]/, (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+      await loadPreview(page, { ...previewOptions, ...options, scenario });
+      const phone = new Phone(page, 1);
+      await phone.waitUntilStarted();
+      return phone;
+    }),
 });
 
 export { expect };
