@@ -9,8 +9,10 @@ import { StartupGate } from '@/components/app/StartupGate';
 import { StorageFullNotifier } from '@/components/app/StorageFullNotifier';
 import { IncomingMessageNotifier } from '@/components/chats/IncomingMessageNotifier';
 import { AppLockGate } from '@/components/lock/AppLockGate';
+import { AcceptedInviteHandler } from '@/components/nearby/AcceptedInviteHandler';
 import { InviteSheet } from '@/components/nearby/InviteSheet';
 import { PortalHost } from '@/components/ui/PortalHost';
+import { VoiceNavigationListener } from '@/components/voice/VoiceNavigationListener';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ThemedNavigationContainer } from '@/navigation/ThemedNavigationContainer';
 import type { PlatformAdapters } from '@/platform/interfaces';
@@ -26,8 +28,10 @@ export function App({ adapters }: { adapters: PlatformAdapters }): ReactElement 
               <PortalHost>
                 <RootNavigator />
                 <InviteSheet />
+                <AcceptedInviteHandler />
                 <IncomingMessageNotifier />
                 <StorageFullNotifier />
+                <VoiceNavigationListener />
               </PortalHost>
             </NoticeProvider>
           </AppLockGate>

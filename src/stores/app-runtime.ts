@@ -9,6 +9,8 @@ import { createLockStore, type LockStore } from './lock.store';
 import { createMirrorStore, type MirrorStore } from './mirror-store';
 import { createQueryClient, subscribeQueryClient } from './query-cache';
 import { createTransfersStore, type TransfersState } from './transfers.store';
+import { VoicePlayer } from './voice-player.store';
+import { VoiceRecorder } from './voice-recorder.store';
 
 /** The services, with the in-memory state that follows them and must not outlive them. */
 export interface AppRuntime {
@@ -20,6 +22,8 @@ export interface AppRuntime {
     nearby: MirrorStore<NearbyState>;
     settings: MirrorStore<Settings>;
     transfers: MirrorStore<TransfersState>;
+    voicePlayer: VoicePlayer;
+    voiceRecorder: VoiceRecorder;
   };
   dispose: () => Promise<void>;
 }
@@ -37,6 +41,8 @@ export async function createAppRuntime(adapters: PlatformAdapters): Promise<AppR
     nearby: createMirrorStore(connections.getState(), (setState) => events.on('nearbyChanged', setState)),
     settings: createMirrorStore(settings.getSettings(), (setState) => events.on('settingsChanged', setState)),
     transfers: createTransfersStore(events),
+    voicePlayer: new VoicePlayer(adapters, services),
+    voiceRecorder: new VoiceRecorder(adapters, services),
   };
 
   async function dispose(): Promise<void> {

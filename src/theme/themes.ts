@@ -6,6 +6,7 @@ const fixedColors = {
   switchThumb: '#FFFFFF',
   mediaBackground: '#000000',
   mediaScrim: 'rgba(0, 0, 0, 0.6)',
+  mediaControl: 'rgba(255, 255, 255, 0.22)',
   onMedia: '#FFFFFF',
 };
 

@@ -16,7 +16,8 @@ const VARIANT_COLORS = {
   surface: { fill: 'surface', content: 'text' },
   tinted: { fill: 'primaryTint', content: 'primary' },
   primary: { fill: 'primary', content: 'onPrimary' },
-  media: { fill: 'mediaScrim', content: 'onMedia' },
+  destructive: { fill: 'errorTint', content: 'error' },
+  media: { fill: null, content: 'onMedia' },
 } as const;
 
 interface IconButtonProps {

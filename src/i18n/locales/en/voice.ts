@@ -1,1 +1,21 @@
-export const voice = {} as const;
+export const voice = {
+  record: 'Record voice message',
+  recording: 'Recording',
+  slideToCancel: 'Slide to cancel',
+  stop: 'Stop recording',
+  discard: 'Discard recording',
+  send: 'Send voice message',
+  holdHint: 'Hold to record, release to send',
+  tooShort: 'That was too short. Hold to record, release to send.',
+  discarded: 'Recording discarded',
+  draft: {
+    interrupted: 'Recording interrupted.',
+    timeLimit: '10-minute limit reached.',
+    text: 'Send it or discard it.',
+  },
+  play: 'Play voice message',
+  pause: 'Pause voice message',
+  position: 'Playback position',
+  speed: 'Playback speed',
+  rate: '{{rate}}×',
+} as const;

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/theme/icon-name';
+import type { ColorName } from '@/theme/themes';
+
+interface TransferStatusLineProps {
+  icon: IconName;
+  text: string;
+  color: ColorName;
+}
+
+export function TransferStatusLine({ icon, text, color }: TransferStatusLineProps): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={16} color={color} />
+      <AppText variant="footnote" color={color} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  line: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs },
+  text: { flexShrink: 1 },
+}));

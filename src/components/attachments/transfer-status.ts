@@ -1,0 +1,26 @@
+import type { Attachment } from '@/types/message';
+
+/** `queued` is an own attachment that has not started; the bubble's clock already shows that. */
+type TransferStatus =
+  'done' | 'queued' | 'waiting' | 'active' | 'paused' | 'failed' | 'damaged' | 'storageFull' | 'missing';
+
+interface TransferConditions {
+  isOwn: boolean;
+  /** Whether bytes are moving now. */
+  isActive: boolean;
+  /** The sender of an incoming message, or every recipient of an own one. */
+  arePeersInRange: boolean;
+}
+
+export function getTransferStatus(
+  { transfer, failure, transferredBytes, isFileMissing }: Attachment,
+  { isOwn, isActive, arePeersInRange }: TransferConditions,
+): TransferStatus {
+  if (isFileMissing) return 'missing';
+  if (transfer === 'done') return 'done';
+  if (isActive) return 'active';
+  if (failure) return failure === 'storageFull' ? 'storageFull' : 'damaged';
+  if (transfer === 'failed') return 'failed';
+  if (arePeersInRange) return 'waiting';
+  return isOwn && transferredBytes === 0 ? 'queued' : 'paused';
+}

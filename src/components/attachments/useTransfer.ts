@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNearby } from '@/hooks/useNearby';
+import { useTransferProgress } from '@/hooks/useTransferProgress';
+import type { IconName } from '@/theme/icon-name';
+import type { Chat } from '@/types/chat';
+import type { Attachment, Message } from '@/types/message';
+
+import { getTransferStatus } from './transfer-status';
+
+const STATUS_ICONS = {
+  waiting: 'hourglass-outline',
+  paused: 'pause-circle-outline',
+  failed: 'alert-circle-outline',
+  damaged: 'alert-circle-outline',
+  storageFull: 'alert-circle-outline',
+  missing: 'help-circle-outline',
+} as const;
+
+export interface Transfer {
+  /** Whether the whole file is on this device. */
+  isFileAvailable: boolean;
+  progress: { fraction: number; label: string; text: string } | null;
+  /** Why no bytes are moving. */
+  status: { icon: IconName; text: string } | null;
+}
+
+export function useTransfer(chat: Chat, { id, isOwn, senderId }: Message, attachment: Attachment): Transfer {
+  const { t } = useTranslation();
+  const { formatSize } = useFormatters();
+  const activeByteOffset = useTransferProgress(id);
+  const peerIds = isOwn ? chat.recipientIds : [senderId];
+  const arePeersInRange = useNearby(({ peers }) => peerIds.every((peerId) => peerId in peers));
+
+  const status = getTransferStatus(attachment, {
+    isOwn,
+    isActive: activeByteOffset !== null,
+    arePeersInRange,
+  });
+  const isFileAvailable = status === 'done' || (isOwn && status !== 'missing');
+  if (status === 'done' || status === 'queued') return { isFileAvailable, progress: null, status: null };
+
+  const transferredBytes = activeByteOffset ?? attachment.transferredBytes;
+  const progress = {
+    fraction: transferredBytes / Math.max(attachment.sizeBytes, 1),
+    label: t(isOwn ? 'attachments.transfer.sending' : 'attachments.transfer.receiving'),
+    text: t('attachments.transfer.progress', {
+      transferredSize: formatSize(transferredBytes),
+      size: formatSize(attachment.sizeBytes),
+    }),
+  };
+  if (status === 'active') return { isFileAvailable, progress, status: null };
+
+  return {
+    isFileAvailable,
+    progress: status === 'waiting' || status === 'paused' ? progress : null,
+    status: { icon: STATUS_ICONS[status], text: t(`attachments.transfer.${status}`) },
+  };
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { AttachmentViewProps } from '@/components/attachments/attachment-view-props';
+import { TransferFooter } from '@/components/attachments/TransferFooter';
+import { AppText } from '@/components/ui/AppText';
+import { useIsLargeText } from '@/hooks/useFontScale';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useVoicePlayback } from '@/hooks/useVoicePlayback';
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+
+import { PlayButton } from './PlayButton';
+import { SpeedButton } from './SpeedButton';
+import { VoiceScrubber } from './VoiceScrubber';
+
+export function VoiceContent({
+  message,
+  attachment,
+  transfer,
+  colors,
+  meta,
+  onLongPress,
+}: AttachmentViewProps): ReactElement {
+  const { formatDuration } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const { uri, durationMs = 0, levels = [] } = attachment;
+  const { isPlaying, positionMs, togglePlayback, seekTo } = useVoicePlayback({ uri, messageId: message.id });
+  const times = isPlaying || positionMs > 0 ? [Math.min(positionMs, durationMs), durationMs] : [durationMs];
+
+  return (
+    <View style={styles.content}>
+      <View style={styles.controls}>
+        <PlayButton
+          isPlaying={isPlaying}
+          color={colors.onAccent}
+          fill={colors.accent}
+          disabled={!transfer.isFileAvailable}
+          onPress={togglePlayback}
+          onLongPress={onLongPress}
+        />
+        <VoiceScrubber
+          key={message.id}
+          levels={levels}
+          positionMs={positionMs}
+          durationMs={durationMs}
+          color={colors.accent}
+          disabled={!transfer.isFileAvailable}
+          onSeek={seekTo}
+        />
+        {transfer.isFileAvailable && <SpeedButton colors={colors} onLongPress={onLongPress} />}
+      </View>
+      <TransferFooter transfer={transfer} colors={colors} meta={meta}>
+        <AppText
+          variant="mono"
+          color={colors.muted}
+          style={!isLargeText && !transfer.progress && styles.indented}
+        >
+          {transfer.progress?.text ?? times.map(formatDuration).join(' / ')}
+        </AppText>
+      </TransferFooter>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  content: { paddingHorizontal: theme.spacing.md, paddingVertical: theme.spacing.sm },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  indented: { marginLeft: MIN_TOUCH_SIZE + theme.spacing.md },
+}));

@@ -1,0 +1,15 @@
+import { useAction } from './useAction';
+import { useServices } from './useServices';
+import { useSystemActivity } from './useSystemActivity';
+
+/** Returns the function that opens the share sheet for the attachment of `messageId`. */
+export function useShareAttachment(messageId: string): () => void {
+  const { attachments } = useServices();
+  const runSystemActivity = useSystemActivity();
+  const share = useAction((id: string) => runSystemActivity(() => attachments.shareAttachment(id)));
+
+  return () => {
+    // Android rejects a second request while the share sheet is open.
+    if (!share.isPending) share.mutate(messageId);
+  };
+}
