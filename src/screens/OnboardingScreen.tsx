@@ -1,7 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native-unistyles';
+import { z } from 'zod';
 
-import { Screen } from '@/components/ui/Screen';
+import { OnboardingIllustration } from '@/components/onboarding/OnboardingIllustration';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useAction } from '@/hooks/useAction';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useServices } from '@/hooks/useServices';
+import type { ScreenProps } from '@/navigation/routes';
+import { MAX_DISPLAY_NAME_LENGTH } from '@/protocol/limits';
+import { displayNameSchema } from '@/protocol/text-schemas';
 
-export function OnboardingScreen(): ReactElement {
-  return <Screen />;
+const formSchema = z.object({ displayName: displayNameSchema });
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
+  const { t } = useTranslation();
+  const { os } = useAdapters().system;
+  const { connections, identity } = useServices();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { displayName: '' },
+  });
+
+  // The identity replaces this screen, so the prompt comes first, while its explanation is still shown.
+  const onboarding = useAction(async (displayName: string) => {
+    await connections.requestPermission();
+    await identity.createIdentity(displayName);
+  });
+  const submitForm = handleSubmit(({ displayName }) => onboarding.mutate(displayName));
+
+  const footer = (
+    <>
+      <Button title={t('common.continue')} loading={onboarding.isPending} onPress={submitForm} />
+      {!isKeyboardVisible && (
+        <Button
+          small
+          variant="text"
+          title={t('onboarding.restore')}
+          disabled={onboarding.isPending}
+          onPress={() => navigation.navigate('Restore')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ScrollScreen footer={footer}>
+      <View style={styles.introduction}>
+        <OnboardingIllustration />
+        <AppText role="heading" variant="display" style={styles.title}>
+          {t('onboarding.title')}
+        </AppText>
+        <AppText color="textMuted">{t(`onboarding.introduction.${os}`)}</AppText>
+      </View>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('onboarding.nameLabel')}
+        placeholder={t('onboarding.namePlaceholder')}
+        maxGraphemes={MAX_DISPLAY_NAME_LENGTH}
+        errorTexts={{
+          required: t('onboarding.nameRequired'),
+          tooLong: t('onboarding.nameTooLong', { maxLength: MAX_DISPLAY_NAME_LENGTH }),
+        }}
+        autoCapitalize="words"
+        autoComplete="given-name"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Footnote text={t(`onboarding.permission.${os}`)} />
+    </ScrollScreen>
+  );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  introduction: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.md,
+    paddingVertical: theme.spacing.sm,
+  },
+  title: { maxWidth: 300, marginTop: theme.spacing.lg },
+}));
