@@ -1,5 +1,81 @@
-import type { ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
-export function InviteSheet(): ReactNode {
-  return null;
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { IconTile } from '@/components/ui/IconTile';
+import { Sheet } from '@/components/ui/Sheet';
+import { type InvitePrompt, useInvitePrompt } from '@/hooks/useInvitePrompt';
+import { useServices } from '@/hooks/useServices';
+
+import { InviteButtons } from './InviteButtons';
+import { InviterId } from './InviterId';
+
+const AVATAR_SIZE = 80;
+
+function describePrompt(t: TFunction, { invite, phase }: InvitePrompt): { title: string; text: string } {
+  const { displayName: name, sharedGroupName: groupName, isKnown } = invite;
+  if (phase === 'ended') {
+    return { title: t('nearby.incoming.endedTitle'), text: t('nearby.incoming.endedText', { name }) };
+  }
+  if (groupName !== null && !isKnown) {
+    return {
+      title: t('nearby.incoming.groupTitle', { name }),
+      text: t('nearby.incoming.groupText', { groupName }),
+    };
+  }
+  return {
+    title: t('nearby.incoming.title', { name }),
+    text: t(isKnown ? 'nearby.incoming.knownText' : 'nearby.incoming.strangerText'),
+  };
 }
+
+/** Dismissing the sheet declines the invite, so that the inviter does not wait for the timeout. */
+export function InviteSheet(): ReactElement {
+  const { t } = useTranslation();
+  const { connections } = useServices();
+  const prompt = useInvitePrompt();
+  const { title, text } = prompt ? describePrompt(t, prompt) : { title: '', text: '' };
+
+  function dismissPrompt(): void {
+    if (!prompt || prompt.phase === 'appearing') return;
+    connections.declineInvite(prompt.invite.inviteId);
+    prompt.showNext();
+  }
+
+  return (
+    <Sheet hideTitle visible={prompt !== null} title={title} onClose={dismissPrompt}>
+      {prompt && (
+        <>
+          <View style={styles.summary}>
+            {prompt.waitingCount > 0 && (
+              <Badge tone="neutral" text={t('nearby.incoming.waiting', { count: prompt.waitingCount })} />
+            )}
+            {prompt.phase === 'ended' ? (
+              <IconTile round icon="hourglass-outline" tone="neutral" size={AVATAR_SIZE} />
+            ) : (
+              <Avatar id={prompt.invite.installId} name={prompt.invite.displayName} size={AVATAR_SIZE} />
+            )}
+            <AppText centered role="heading" aria-live="polite" variant="title" style={styles.text}>
+              {title}
+            </AppText>
+            {prompt.phase !== 'ended' && <InviterId invite={prompt.invite} />}
+            <AppText centered variant="detail" color="textMuted" style={styles.text}>
+              {text}
+            </AppText>
+          </View>
+          <InviteButtons prompt={prompt} onDismiss={dismissPrompt} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  summary: { alignItems: 'center', gap: theme.spacing.md, marginBottom: theme.spacing.lg },
+  text: { width: '100%', maxWidth: 320 },
+}));

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
+
+/** Renders nothing while this phone is visible. */
+export function HiddenBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+  const { t } = useTranslation();
+  const { settings } = useServices();
+  const isVisible = useSetting('visible');
+  const visibilityChange = useAction(() => settings.updateSettings({ visible: true }));
+
+  if (isVisible) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon="eye-off"
+      title={t('nearby.hidden.title')}
+      text={t('nearby.hidden.text')}
+      action={{ title: t('nearby.hidden.action'), onPress: visibilityChange.mutate }}
+      style={style}
+    />
+  );
+}

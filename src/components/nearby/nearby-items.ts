@@ -1,0 +1,52 @@
+import type { NearbyPeer } from '@/services/connections/nearby-state';
+import type { Contact, Person } from '@/types/contact';
+import { getIdSuffixes } from '@/utils/id-suffix';
+
+type Section = 'new' | 'known' | 'outOfRange';
+
+export interface ListedPerson extends Person {
+  suffix: string | undefined;
+  isKnown: boolean;
+  lastSeenAt: number | null;
+}
+
+export type NearbyItem =
+  | { type: 'heading'; key: Section }
+  | { type: 'help'; key: 'help' }
+  | { type: 'person'; key: string; person: ListedPerson; isFirst: boolean; isLast: boolean };
+
+/** Peers keep their order of discovery, so that a newcomer does not move the rows above it. */
+export function buildNearbyItems(peersById: Record<string, NearbyPeer>, contacts: Contact[]): NearbyItem[] {
+  const peers = Object.values(peersById);
+  const absentContacts = contacts.filter(
+    (contact) => contact.known && !contact.blocked && !(contact.installId in peersById),
+  );
+  const suffixes = getIdSuffixes([...peers, ...absentContacts]);
+
+  function buildSection(section: Section, people: (NearbyPeer | Contact)[]): NearbyItem[] {
+    if (people.length === 0) return [];
+    const rows = people.map((person, index): NearbyItem => ({
+      type: 'person',
+      key: person.installId,
+      person: {
+        installId: person.installId,
+        displayName: person.displayName,
+        suffix: suffixes.get(person.installId),
+        isKnown: section !== 'new',
+        lastSeenAt: 'lastSeenAt' in person ? person.lastSeenAt : null,
+      },
+      isFirst: index === 0,
+      isLast: index === people.length - 1,
+    }));
+    return [{ type: 'heading', key: section }, ...rows];
+  }
+
+  const newPeers = peers.filter((peer) => !peer.isKnown);
+  const knownPeers = peers.filter((peer) => peer.isKnown);
+  return [
+    ...buildSection('new', newPeers),
+    ...buildSection('known', knownPeers),
+    { type: 'help', key: 'help' },
+    ...buildSection('outOfRange', absentContacts),
+  ];
+}
