@@ -1,7 +1,30 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { ChatList } from '@/components/chats/ChatList';
+import { ChatsHeader } from '@/components/chats/ChatsHeader';
+import { EmptyChats } from '@/components/chats/EmptyChats';
+import { SearchBar } from '@/components/search/SearchBar';
+import { SearchResults } from '@/components/search/SearchResults';
 import { Screen } from '@/components/ui/Screen';
+import { useChatList } from '@/hooks/useChatList';
 
 export function ChatsScreen(): ReactElement {
-  return <Screen />;
+  const chats = useChatList();
+  const [query, setQuery] = useState<string | null>(null);
+
+  if (chats.length === 0 && query === null) {
+    return (
+      <Screen>
+        <ChatsHeader />
+        <EmptyChats />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      {query === null && <ChatsHeader />}
+      <SearchBar query={query} onChangeQuery={setQuery} />
+      {query?.trim() ? <SearchResults query={query} chats={chats} /> : <ChatList chats={chats} />}
+    </Screen>
+  );
 }

@@ -1,1 +1,10 @@
-export const search = {} as const;
+export const search = {
+  close: 'Close search',
+  chats: 'Chats',
+  messages: 'Messages',
+  noResults: {
+    title: 'No results',
+    text: 'No name or message matches. Check the spelling, or try fewer words.',
+  },
+  lockedChats: 'Messages in locked chats aren’t searched.',
+} as const;

@@ -1,3 +1,12 @@
 import type { Translation } from '../translation';
 
-export const search: Translation<'search'> = {};
+export const search: Translation<'search'> = {
+  close: 'Aramayı kapat',
+  chats: 'Sohbetler',
+  messages: 'Mesajlar',
+  noResults: {
+    title: 'Sonuç yok',
+    text: 'Eşleşen bir ad ya da mesaj yok. Yazımı kontrol et veya daha az kelime dene.',
+  },
+  lockedChats: 'Kilitli sohbetlerdeki mesajlar aranmaz.',
+};

@@ -1,0 +1,65 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Button } from '@/components/ui/Button';
+import { CardListItem } from '@/components/ui/CardListItem';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useSameNameSuffixes } from '@/hooks/useSameNameSuffixes';
+import { spacing } from '@/theme/tokens';
+import type { ChatListItem } from '@/types/chat';
+
+import { ChatRow } from './ChatRow';
+import { ChatsBanners } from './ChatsBanners';
+
+/** The last row scrolls clear of the floating button, whose height depends on the text size. */
+export function ChatList({ chats }: { chats: ChatListItem[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const bottomInset = useBottomInset();
+  const suffixes = useSameNameSuffixes();
+  const [buttonHeight, setButtonHeight] = useState(0);
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        data={chats}
+        keyExtractor={(chat) => chat.id}
+        renderItem={({ item: chat, index }) => (
+          <CardListItem isFirst={index === 0} isLast={index === chats.length - 1}>
+            <ChatRow chat={chat} suffix={suffixes.get(chat.peerId)} />
+          </CardListItem>
+        )}
+        // The default follows the first visible row, which would hide a chat that moves to the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={<ChatsBanners hasChats />}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingBottom: bottomInset + buttonHeight + spacing.lg,
+        }}
+      />
+      <View
+        style={styles.floatingButton(bottomInset)}
+        onLayout={(event) => setButtonHeight(event.nativeEvent.layout.height)}
+      >
+        <Button
+          icon="add"
+          title={t('chats.newChat')}
+          style={styles.buttonShadow}
+          onPress={() => navigation.navigate('Nearby')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  container: { flex: 1 },
+  floatingButton: (bottom: number) => ({ position: 'absolute', right: theme.spacing.lg, bottom }),
+  buttonShadow: { boxShadow: theme.shadows.floating },
+}));

@@ -1,0 +1,72 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChatRow } from '@/components/chats/ChatRow';
+import { AppText } from '@/components/ui/AppText';
+import { CardListItem } from '@/components/ui/CardListItem';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useMessageSearch } from '@/hooks/useMessageSearch';
+import { useSameNameSuffixes } from '@/hooks/useSameNameSuffixes';
+import { spacing } from '@/theme/tokens';
+import type { ChatListItem } from '@/types/chat';
+
+import { MessageResultRow } from './MessageResultRow';
+import { buildSearchItems, type SearchItem } from './search-items';
+
+export function SearchResults({ query, chats }: { query: string; chats: ChatListItem[] }): ReactElement {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const suffixes = useSameNameSuffixes();
+  const { messages, terms, isLoading, loadMore } = useMessageSearch(query, useIsFocused());
+  const items = useMemo(() => buildSearchItems(query, chats, messages), [query, chats, messages]);
+  const listRef = useRef<FlashListRef<SearchItem>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  function renderItem({ item }: { item: SearchItem }): ReactElement {
+    if (item.type === 'heading') return <SectionHeading title={t(`search.${item.key}`)} />;
+    const { chat, message } = item;
+    const suffix = suffixes.get(chat.peerId);
+    return (
+      <CardListItem isFirst={item.isFirst} isLast={item.isLast}>
+        {message ? (
+          <MessageResultRow chat={chat} suffix={suffix} message={message} terms={terms} />
+        ) : (
+          <ChatRow chat={chat} suffix={suffix} />
+        )}
+      </CardListItem>
+    );
+  }
+
+  const emptyState = (
+    <EmptyState icon="search" title={t('search.noResults.title')} text={t('search.noResults.text')}>
+      {chats.some((chat) => chat.locked) && (
+        <AppText centered variant="footnote" color="textMuted">
+          {t('search.lockedChats')}
+        </AppText>
+      )}
+    </EmptyState>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={isLoading ? null : emptyState}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+      onEndReached={loadMore}
+    />
+  );
+}

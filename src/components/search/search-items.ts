@@ -1,0 +1,47 @@
+import type { ChatListItem } from '@/types/chat';
+import type { MessageSearchResult } from '@/types/message';
+import { foldForSearch, splitSearchTerms } from '@/utils/text';
+
+type Section = 'chats' | 'messages';
+
+interface SearchResult {
+  key: string;
+  chat: ChatListItem;
+  /** Absent when the name of `chat` matched. */
+  message?: MessageSearchResult;
+}
+
+export type SearchItem =
+  { type: 'heading'; key: Section } | (SearchResult & { type: Section; isFirst: boolean; isLast: boolean });
+
+function buildSection(section: Section, results: SearchResult[]): SearchItem[] {
+  if (results.length === 0) return [];
+  const rows = results.map((result, index) => ({
+    ...result,
+    type: section,
+    isFirst: index === 0,
+    isLast: index === results.length - 1,
+  }));
+  return [{ type: 'heading', key: section }, ...rows];
+}
+
+/** Lists the chats whose name contains every word of `query`, then `messages`. */
+export function buildSearchItems(
+  query: string,
+  chats: ChatListItem[],
+  messages: MessageSearchResult[],
+): SearchItem[] {
+  const terms = splitSearchTerms(query);
+  const chatResults = chats
+    .filter((chat) => terms.every((term) => foldForSearch(chat.name).includes(term)))
+    .map((chat) => ({ key: `chat:${chat.id}`, chat }));
+
+  const chatsById = new Map(chats.map((chat) => [chat.id, chat]));
+  const messageResults = messages.flatMap((message) => {
+    const chat = chatsById.get(message.chatId);
+    // A chat may have been locked or deleted since the search ran.
+    return chat && !chat.locked ? { key: message.id, chat, message } : [];
+  });
+
+  return [...buildSection('chats', chatResults), ...buildSection('messages', messageResults)];
+}
