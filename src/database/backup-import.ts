@@ -1,4 +1,5 @@
 import type { Database } from '@/platform/interfaces';
+import { timestampSchema } from '@/protocol/body-schemas';
 
 import { joinColumnNames, type Table } from './backup-export';
 import { MIGRATIONS } from './migrations';
@@ -26,13 +27,15 @@ export function commitImport(database: Database): void {
   database.execSync('COMMIT');
 }
 
-/** Returns the name of a table with a broken reference or a malformed system event, or null. */
+/** Returns the name of a table with a broken reference, a malformed event or an invalid time, or null. */
 export async function findIntegrityViolation(database: Database): Promise<string | null> {
   const [violation] = await database.getAllAsync<{ tableName: string }>(
     `SELECT "table" AS tableName FROM pragma_foreign_key_check
-     UNION ALL SELECT 'messages' FROM messages WHERE systemEvent IS NOT NULL AND NOT json_valid(systemEvent)
+     UNION ALL
+     SELECT 'messages' FROM messages
+     WHERE (systemEvent IS NOT NULL AND NOT json_valid(systemEvent)) OR max(abs(sentAt), abs(receivedAt)) > ?
      LIMIT 1`,
-    [],
+    [timestampSchema.maxValue],
   );
   return violation?.tableName ?? null;
 }

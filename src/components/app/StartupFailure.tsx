@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteUnreadableDataButton } from '@/components/backup/DeleteUnreadableDataButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PortalHost } from '@/components/ui/PortalHost';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useRestartServices } from '@/hooks/useRestartServices';
 import { getErrorCode } from '@/utils/app-error';
@@ -22,9 +24,20 @@ export function StartupFailure({ error }: { error: unknown }): ReactElement {
   const { code, icon } =
     EXPECTED_FAILURES.find((failure) => failure.code === errorCode) ?? UNEXPECTED_FAILURE;
 
+  // After these two failures the data may never open again. Deleting it leads to Onboarding and its Restore.
+  const canDeleteData = code === 'identityKeyMissing' || code === 'storageUnavailable';
+  const footer = (
+    <>
+      <Button title={t('common.tryAgain')} onPress={restartServices} />
+      {canDeleteData && <DeleteUnreadableDataButton />}
+    </>
+  );
+
   return (
-    <ScrollScreen footer={<Button title={t('common.tryAgain')} onPress={restartServices} />}>
-      <EmptyState icon={icon} title={t(`startup.${code}.title`)} text={t(`startup.${code}.text`)} />
-    </ScrollScreen>
+    <PortalHost>
+      <ScrollScreen footer={footer}>
+        <EmptyState icon={icon} title={t(`startup.${code}.title`)} text={t(`startup.${code}.text`)} />
+      </ScrollScreen>
+    </PortalHost>
   );
 }

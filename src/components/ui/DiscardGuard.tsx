@@ -7,8 +7,15 @@ import { ConfirmationSheet } from './ConfirmationSheet';
 /** The header button and Android Back dispatch `GO_BACK`, and the iOS back gesture dispatches `POP`. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  title?: string;
+  text?: string;
+  cancelTitle?: string;
+}
+
 /** Asks before the user goes back from a form with unsaved input. A saved form leaves with `popTo` or `reset`. */
-export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
+export function DiscardGuard({ hasChanges, title, text, cancelTitle }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -28,10 +35,10 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
       destructive
       visible={blockedAction !== null}
       icon="trash"
-      title={t('common.discard.title')}
-      text={t('common.discard.text')}
+      title={title ?? t('common.discard.title')}
+      text={text ?? t('common.discard.text')}
       confirmTitle={t('common.discard.confirm')}
-      cancelTitle={t('common.discard.cancel')}
+      cancelTitle={cancelTitle ?? t('common.discard.cancel')}
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
     />

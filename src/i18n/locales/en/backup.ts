@@ -1,1 +1,131 @@
-export const backup = {} as const;
+export const backup = {
+  chatCount_one: '{{formattedCount}} chat',
+  chatCount_other: '{{formattedCount}} chats',
+  messageCount_one: '{{formattedCount}} message',
+  messageCount_other: '{{formattedCount}} messages',
+  passphrase: {
+    label: 'Passphrase',
+    show: 'Show passphrase',
+    hide: 'Hide passphrase',
+    required: 'Enter a passphrase',
+  },
+  file: {
+    encrypted: 'Protected by a passphrase',
+    notEncrypted: 'No passphrase',
+  },
+  create: {
+    title: 'Back up',
+    heading: 'Keep a copy of your chats',
+    protection: 'Protection',
+    usePassphrase: 'Use a passphrase',
+    confirmation: 'Repeat passphrase',
+    hint: 'Hint (optional)',
+    tooShort: 'Use at least {{minLength}} characters',
+    confirmationRequired: 'Enter the passphrase again',
+    mismatch: 'The passphrases don’t match',
+    containsPassphrase: 'The hint can’t contain the passphrase',
+    passphraseNote:
+      'Without the passphrase nobody can open this backup, not even you. Anyone who has the file can read the hint.',
+    unprotectedWarning: 'Whoever has the file can read your chats and chat as you.',
+    cloudNote:
+      'Your phone’s cloud backup doesn’t include Earshot. A backup file is the only way to get your chats and your identity back.',
+    submit: 'Create backup',
+    authenticate: 'Unlock to back up your chats',
+    phases: {
+      key: 'Securing your backup…',
+      messages: 'Adding messages…',
+      media: 'Adding photos and files…',
+    },
+    leave: {
+      title: 'Leave without a backup?',
+      text: 'This backup hasn’t been saved. If you leave now, it’s discarded.',
+      cancel: 'Stay',
+    },
+  },
+  result: {
+    unsaved: {
+      title: 'Your backup is ready',
+      text: 'It isn’t saved yet. Choose where to keep it; you don’t need the internet.',
+    },
+    shared: {
+      title: 'Check that it arrived',
+      text: 'Earshot can’t tell whether the file was saved. Make sure it’s there before you leave this screen.',
+    },
+    saved: {
+      title: 'Backup saved',
+      text: 'Keep a copy somewhere other than this phone, in case you lose it.',
+    },
+    save: 'Save to a folder',
+    share: 'Share',
+    saveFailed: 'The backup wasn’t saved. Choose another folder.',
+  },
+  restore: {
+    title: 'Restore',
+    heading: 'Bring your chats back',
+    text: 'Choose an Earshot backup file. Nothing on this phone changes until you’ve seen what’s in it and confirmed.',
+    chooseFile: 'Choose backup file',
+    chooseAnotherFile: 'Choose another file',
+    passphraseHeading: 'Enter your passphrase',
+    checkingHeading: 'Checking your backup',
+    hint: 'Hint: {{hint}}',
+    wrongPassphrase: 'Wrong passphrase. Check it and try again.',
+    submit: 'Open backup',
+    authenticate: 'Unlock to restore a backup',
+    phases: {
+      key: 'Checking the passphrase…',
+      messages: 'Checking messages…',
+      media: 'Checking photos and files…',
+    },
+  },
+  confirm: {
+    heading: 'Restore this backup?',
+    createdAt: 'Backed up {{date}}, {{time}}',
+    replacesTitle: 'This replaces everything in Earshot on this phone:',
+    replacesText: '{{chats}}, {{messages}}, your settings and your identity as {{name}}.',
+    consequences: 'Before you restore',
+    newerChanges: 'Messages and group changes since the backup won’t come back.',
+    groups: 'A group’s admin may need to add you again.',
+    oldPhone: 'If you made this backup on another phone, you must stop using Earshot on that phone.',
+    restore: 'Restore backup',
+    replace: 'Replace and restore',
+  },
+  failure: {
+    notABackup: {
+      title: 'This isn’t an Earshot backup',
+      text: 'Choose the file that you saved from Back up. Its name starts with “Earshot”, unless you renamed it.',
+    },
+    damaged: {
+      title: 'This backup is damaged',
+      text: 'The file is incomplete or was changed after it was made. Copy it to this phone again, or choose another backup.',
+    },
+    tooNew: {
+      title: 'This backup needs a newer Earshot',
+      text: 'It was made with a newer version. Update Earshot, then try again.',
+    },
+    unsafePath: {
+      title: 'This backup isn’t safe to restore',
+      text: 'It refers to a file outside Earshot’s storage. Choose another backup.',
+    },
+    entryTooLarge: {
+      title: 'This backup isn’t safe to restore',
+      text: 'A file in it is larger than the backup says. Choose another backup.',
+    },
+    storageFull: {
+      title: 'Not enough space',
+      text: 'Your phone doesn’t have room for this backup. Free up some space, then try again.',
+    },
+    unexpected: {
+      title: 'Something went wrong',
+      text: 'Earshot couldn’t finish. Try again.',
+    },
+    unchanged: 'Nothing on this phone has changed.',
+  },
+  delete: {
+    title: 'Delete all data?',
+    text: 'This removes your chats, photos, files, queued messages, contacts, settings and identity from this phone. It can’t be undone.',
+    note: 'Other people keep their copies of your messages. Backup files that you saved aren’t deleted.',
+    action: 'Delete all data',
+    confirm: 'Delete everything',
+    authenticate: 'Unlock to delete all data',
+  },
+} as const;

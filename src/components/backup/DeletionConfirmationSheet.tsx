@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Banner } from '@/components/ui/Banner';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+
+interface DeletionConfirmationSheetProps {
+  visible: boolean;
+  loading?: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function DeletionConfirmationSheet(props: DeletionConfirmationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConfirmationSheet
+      {...props}
+      destructive
+      icon="trash"
+      title={t('backup.delete.title')}
+      text={t('backup.delete.text')}
+      confirmTitle={t('backup.delete.confirm')}
+    >
+      <Banner tone="neutral" icon="information-circle" text={t('backup.delete.note')} style={styles.note} />
+    </ConfirmationSheet>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  note: { marginTop: theme.spacing.lg },
+}));

@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { ContentSummary } from '@/database/backup-export';
+
+import { useServices } from './useServices';
+
+/** Null while it loads. It scans every message, so it is read once for a screen and not after each change. */
+export function useContentSummary(): ContentSummary | null {
+  const { backup } = useServices();
+  return (
+    useQuery({ queryKey: ['contentSummary'], queryFn: () => backup.getContentSummary(), gcTime: 0 }).data ??
+    null
+  );
+}
