@@ -15,7 +15,10 @@ interface SentItem extends Pick<OutboxItem, 'id' | 'chatId' | 'messageId'> {
   windowBytes: number;
 }
 
-function addMessageChanges({ changes }: Transaction, items: SentItem[]): void {
+function addMessageChanges(
+  { changes }: Transaction,
+  items: Pick<OutboxItem, 'chatId' | 'messageId'>[],
+): void {
   for (const { chatId, messageId } of items) {
     if (messageId !== null) changes.addMessage(chatId, messageId);
   }
