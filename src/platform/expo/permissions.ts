@@ -1,4 +1,4 @@
-import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { PermissionsAndroid, Platform } from 'react-native';
 
@@ -25,6 +25,8 @@ export const permissions: Permissions = {
   },
 
   async requestMicrophonePermission(): Promise<boolean> {
+    // On Android a request can pause the activity even when it is granted, which would cancel the hold.
+    if ((await getRecordingPermissionsAsync()).granted) return true;
     return (await requestRecordingPermissionsAsync()).granted;
   },
 };
