@@ -31,11 +31,11 @@ export async function createSampleChats(
 }
 
 async function addTravelChats(timeline: Timeline, { deniz, flightAlex, ferryAlex }: People): Promise<void> {
-  timeline.setPastDay(8, 11, 20);
+  timeline.setPastDay(7, 11, 20);
   const flightChatId = await timeline.network.connectPhones(flightAlex, deniz);
   await timeline.sendText(flightAlex, flightChatId, 'Is that your tent in the overhead bin?');
   await timeline.sendText(deniz, flightChatId, 'Guilty. We’re camping at the lake next week');
-  timeline.setPastDay(8, 11, 26);
+  timeline.setPastDay(7, 11, 26);
   await timeline.sendText(flightAlex, flightChatId, 'I have a map you can keep. Where are you sitting?');
   await timeline.markRead(flightChatId, [deniz]);
   deniz.chats.saveDraft(flightChatId, { text: 'Seat 23C, come say hi', replyToId: null });
