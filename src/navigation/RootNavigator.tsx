@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { ChatLockGate } from '@/components/lock/ChatLockGate';
+import { ScreenLockGate } from '@/components/lock/ScreenLockGate';
 import { useOptionalIdentity } from '@/hooks/useIdentity';
 import { AddMembersScreen } from '@/screens/AddMembersScreen';
 import { BackupScreen } from '@/screens/BackupScreen';
@@ -35,12 +35,11 @@ interface ScreenLayoutProps {
 }
 
 function renderScreenLayout({ route: { params }, children }: ScreenLayoutProps): ReactElement {
-  return params && 'chatId' in params ? (
-    <ChatLockGate key={params.chatId} chatId={params.chatId}>
+  const chatId = params && 'chatId' in params ? params.chatId : null;
+  return (
+    <ScreenLockGate key={chatId} chatId={chatId}>
       {children}
-    </ChatLockGate>
-  ) : (
-    children
+    </ScreenLockGate>
   );
 }
 
@@ -78,7 +77,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AddMembers" component={AddMembersScreen} />
             <Stack.Screen name="NewPoll" component={NewPollScreen} />
             <Stack.Screen name="Forward" component={ForwardScreen} />
-            <Stack.Screen name="PhotoPreview" component={PhotoPreviewScreen} />
+            <Stack.Screen
+              name="PhotoPreview"
+              component={PhotoPreviewScreen}
+              options={{ gestureEnabled: false }}
+            />
           </Stack.Group>
           <Stack.Screen
             name="PhotoViewer"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, ResumableZoom, type SwipeDirection } from 'react-native-zoom-toolkit';
 
 import type { Attachment } from '@/types/message';
@@ -23,7 +24,8 @@ export function ZoomablePhoto({ attachment, onTap, onDismiss }: ZoomablePhotoPro
   const size = fitContainer(getAspectRatio(attachment), useWindowDimensions());
 
   function handleSwipe(direction: SwipeDirection): void {
-    if (direction === 'down') onDismiss();
+    'worklet';
+    if (direction === 'down') scheduleOnRN(onDismiss);
   }
 
   return (

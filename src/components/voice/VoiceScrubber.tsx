@@ -12,8 +12,8 @@ import { resampleLevels } from '@/utils/voice-levels';
 import { LEVEL_BAR_COUNT, LevelBars } from './LevelBars';
 
 const PLAYHEAD_SIZE = 12;
-const SLIDER_THUMB_SIZE = 24;
-const SLIDER_STYLE = { height: MIN_TOUCH_SIZE };
+const TRACK_MARGIN = 12;
+const SLIDER_STYLE = { height: MIN_TOUCH_SIZE, marginHorizontal: TRACK_MARGIN - PLAYHEAD_SIZE / 2 };
 
 interface VoiceScrubberProps {
   levels: number[];
@@ -66,7 +66,7 @@ export function VoiceScrubber({
           disabled={disabled}
           value={fraction}
           step={0.01}
-          thumbSize={SLIDER_THUMB_SIZE}
+          thumbSize={PLAYHEAD_SIZE}
           thumbTintColor="transparent"
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
@@ -88,7 +88,7 @@ const styles = StyleSheet.create((theme) => ({
     inset: 0,
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: SLIDER_THUMB_SIZE / 2,
+    marginHorizontal: TRACK_MARGIN,
     pointerEvents: 'none',
   },
   playhead: (color: ColorName) => ({
