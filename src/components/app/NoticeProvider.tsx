@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import FlashMessage, { FlashMessageTransition } from 'react-native-flash-message';
@@ -7,21 +7,29 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useIsBehindLock } from '@/hooks/useIsBehindLock';
 import { type Notice, type Notices, NoticesContext } from '@/hooks/useNotices';
 import { getErrorCode } from '@/utils/app-error';
 import { joinLabel } from '@/utils/join-label';
 
 const NOTICE_DURATION_MS = 4000;
 
+/** Behind the app lock a notice is neither drawn nor spoken. The latest one is shown after unlocking. */
 export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const { system } = useAdapters();
   const { top } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const flashMessageRef = useRef<FlashMessage>(null);
+  const isLocked = useIsBehindLock();
+  const deferredNotice = useRef<Notice | null>(null);
 
   const notices = useMemo<Notices>(() => {
     function showNotice(notice: Notice): void {
+      if (!flashMessageRef.current) {
+        deferredNotice.current = notice;
+        return;
+      }
       const label = joinLabel(notice.title, notice.text, notice.actionTitle);
 
       function handlePress(): void {
@@ -30,7 +38,7 @@ export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
       }
 
       AccessibilityInfo.announceForAccessibility(label);
-      flashMessageRef.current?.showMessage({
+      flashMessageRef.current.showMessage({
         message: label,
         renderCustomContent: () => <NoticeCard notice={notice} label={label} onPress={handlePress} />,
       });
@@ -46,18 +54,26 @@ export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
     return { showNotice, showError };
   }, [system, t]);
 
+  useEffect(() => {
+    if (isLocked || !deferredNotice.current) return;
+    notices.showNotice(deferredNotice.current);
+    deferredNotice.current = null;
+  }, [isLocked, notices]);
+
   return (
     <NoticesContext value={notices}>
       {children}
-      <FlashMessage
-        ref={flashMessageRef}
-        canRegisterAsDefault={false}
-        position={{ top }}
-        duration={NOTICE_DURATION_MS}
-        animated={!isMotionReduced}
-        transitionConfig={(progress) => FlashMessageTransition(progress, 'top')}
-        MessageComponent={CustomContent}
-      />
+      {!isLocked && (
+        <FlashMessage
+          ref={flashMessageRef}
+          canRegisterAsDefault={false}
+          position={{ top }}
+          duration={NOTICE_DURATION_MS}
+          animated={!isMotionReduced}
+          transitionConfig={(progress) => FlashMessageTransition(progress, 'top')}
+          MessageComponent={CustomContent}
+        />
+      )}
     </NoticesContext>
   );
 }

@@ -20,6 +20,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useIsBehindLock } from '@/hooks/useIsBehindLock';
 import { springs } from '@/theme/tokens';
 
 import { Portal } from './Portal';
@@ -52,10 +53,11 @@ function MountedOverlay({
 }: OverlayProps & { setIsMounted: (isMounted: boolean) => void }): ReactElement {
   const { t } = useTranslation();
   const screenNavigation = useContext(NavigationContext);
+  const isBehindLock = useIsBehindLock();
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
-  useAndroidBack(visible, onClose);
+  useAndroidBack(visible && !isBehindLock, onClose);
 
   useEffect(() => {
     if (visible) return screenNavigation?.addListener('blur', () => onClose());

@@ -1,8 +1,10 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useId, useLayoutEffect } from 'react';
+import { type ReactNode, useContext, useEffect, useId, useLayoutEffect } from 'react';
 
+import { useIsBehindLock } from '@/hooks/useIsBehindLock';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
+import { LockableContent } from './LockableContent';
 import { PortalContext } from './PortalHost';
 
 interface PortalProps {
@@ -11,23 +13,27 @@ interface PortalProps {
   children: ReactNode;
 }
 
-/** Renders `children` in the `PortalHost`. Of the contexts below the host, only the screen's navigation follows. */
+/** Renders `children` in the `PortalHost`. Of the contexts below the host, only the navigation and the lock follow. */
 export function Portal({ isActive, children }: PortalProps): null {
   const store = useRequiredContext(PortalContext, 'PortalContext');
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const isLocked = useIsBehindLock();
   const id = useId();
 
   useLayoutEffect(() => {
     const content = (
       <NavigationContext value={navigation}>
-        <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+        <NavigationRouteContext value={route}>
+          <LockableContent isLocked={isLocked}>{children}</LockableContent>
+        </NavigationRouteContext>
       </NavigationContext>
     );
-    store.getState().setLayer({ id, content, isActive });
-  }, [store, id, isActive, children, navigation, route]);
+    store.getState().setLayer({ id, content, isActive: isActive && !isLocked });
+  }, [store, id, isActive, isLocked, children, navigation, route]);
 
-  useLayoutEffect(() => () => store.getState().removeLayer(id), [store, id]);
+  // A lock suspends its screen, which cleans up layout effects. The layer must outlast that to keep its input.
+  useEffect(() => () => store.getState().removeLayer(id), [store, id]);
 
   return null;
 }

@@ -18,10 +18,12 @@ interface ScreenHeaderProps {
   title?: string;
   /** Both return to the previous screen; `close` suits a form that is abandoned. */
   leading?: keyof typeof LEADING_ICONS;
+  /** Replaces the return to the previous screen. */
+  onBack?: () => void;
   action?: { title: string; onPress: () => void; disabled?: boolean };
 }
 
-export function ScreenHeader({ title, leading = 'back', action }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, leading = 'back', onBack, action }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -34,7 +36,7 @@ export function ScreenHeader({ title, leading = 'back', action }: ScreenHeaderPr
         <IconButton
           icon={LEADING_ICONS[leading]}
           label={t(`common.${leading}`)}
-          onPress={() => navigation.goBack()}
+          onPress={onBack ?? (() => navigation.goBack())}
         />
       </View>
       <View style={styles.title}>

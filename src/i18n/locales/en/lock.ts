@@ -23,4 +23,4 @@ export const lock = {
   },
   passcodeRequired: 'To use a lock, first set a passcode in your phone’s settings.',
   stillEnabled: 'The lock stays on until you confirm it’s you.',
-};
+} as const;

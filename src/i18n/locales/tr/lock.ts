@@ -1,6 +1,6 @@
 import type { Translation } from '../translation';
 
-export const lock: Translation['lock'] = {
+export const lock: Translation<'lock'> = {
   app: {
     title: 'Earshot kilitli',
     text: 'Sohbetlerini görmek için kilidi aç.',

@@ -1,5 +1,0 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-
-export function ChatLockGate({ children }: PropsWithChildren<{ chatId: string }>): ReactNode {
-  return children;
-}

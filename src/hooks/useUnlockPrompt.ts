@@ -1,0 +1,45 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import type { PromptResult } from '@/stores/lock.store';
+
+import { useLockState } from './useLock';
+import { useStores } from './useServices';
+
+interface UnlockPrompt {
+  /** Undefined before and during a prompt. */
+  result: PromptResult | undefined;
+  requestUnlock: () => void;
+}
+
+/**
+ * Prompts by itself once each time the locks close, as soon as the lock screen is in front. The prompt itself makes
+ * the app inactive and then active, so prompting on every activation would repeat a cancelled prompt forever.
+ */
+export function useUnlockPrompt(
+  promptMessage: string,
+  isInFront: boolean,
+  onUnlock: () => void,
+): UnlockPrompt {
+  const { showPrompt } = useStores().lock;
+  const isActive = useLockState((state) => state.appStatus === 'active');
+  const lockCount = useLockState((state) => state.lockCount);
+  const promptedLockCount = useRef<number | null>(null);
+
+  const { data: result, mutate: startPrompt } = useMutation({
+    mutationFn: async (trigger: 'automatic' | 'press') => {
+      const promptResult = await showPrompt(promptMessage);
+      // Without a device passcode the lock opens on a press, after the screen has said why.
+      if (promptResult === 'success' || (promptResult === 'noCredential' && trigger === 'press')) onUnlock();
+      return promptResult;
+    },
+  });
+
+  useEffect(() => {
+    if (!isActive || !isInFront || promptedLockCount.current === lockCount) return;
+    promptedLockCount.current = lockCount;
+    startPrompt('automatic');
+  }, [isActive, isInFront, lockCount, startPrompt]);
+
+  return { result, requestUnlock: () => startPrompt('press') };
+}
