@@ -34,7 +34,6 @@ export const settings = {
   data: {
     heading: 'Your data',
     backUp: 'Back up',
-    lastBackup: 'Last saved {{date}}',
     restore: 'Restore',
     deleteAll: 'Delete all data',
   },
@@ -76,4 +75,4 @@ export const settings = {
     queued_other: '{{count}} queued messages won’t be sent.',
     done: 'Chat cleared',
   },
-};
+} as const;

@@ -1,6 +1,6 @@
 import type { Translation } from '../translation';
 
-export const settings: Translation['settings'] = {
+export const settings: Translation<'settings'> = {
   title: 'Ayarlar',
   name: {
     change: 'Adını değiştir',
@@ -36,7 +36,6 @@ export const settings: Translation['settings'] = {
   data: {
     heading: 'Verilerin',
     backUp: 'Yedekle',
-    lastBackup: 'Son kayıt: {{date}}',
     restore: 'Geri yükle',
     deleteAll: 'Tüm verileri sil',
   },

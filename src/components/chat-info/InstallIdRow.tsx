@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppPressable } from '@/components/ui/AppPressable';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon } from '@/components/ui/Icon';
+import { useAction } from '@/hooks/useAction';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useIsLargeText } from '@/hooks/useFontScale';
+import { useNotices } from '@/hooks/useNotices';
+import type { Person } from '@/types/contact';
+import { formatInstallId } from '@/utils/format-install-id';
+import { joinLabel } from '@/utils/join-label';
+
+/** The largest scale at which a line of four groups fits a 320-point phone. */
+const MAX_ID_FONT_SCALE = 1.35;
+
+export function InstallIdRow({ person, title }: { person: Person; title: string }): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useAdapters();
+  const { showNotice } = useNotices();
+  const isLargeText = useIsLargeText();
+  const formattedId = formatInstallId(person.installId);
+  const copyId = useAction(
+    () => system.copyText(formattedId),
+    () => showNotice({ title: t('settings.chatInfo.idCopied') }),
+  );
+
+  return (
+    <AppPressable
+      role="button"
+      label={joinLabel(title, formattedId)}
+      accessibilityHint={t('settings.chatInfo.copyId')}
+      feedback="dim"
+      style={styles.row}
+      onPress={() => copyId.mutate()}
+    >
+      {!isLargeText && <Avatar id={person.installId} name={person.displayName} size={32} />}
+      <View style={styles.texts}>
+        <AppText variant="footnote" color="textMuted">
+          {title}
+        </AppText>
+        <AppText variant="monoLarge" maxFontSizeMultiplier={MAX_ID_FONT_SCALE}>
+          {formattedId}
+        </AppText>
+      </View>
+      {!isLargeText && <Icon name="copy-outline" size={18} color="textMuted" />}
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+  },
+  texts: { flex: 1, gap: theme.spacing.xxs },
+}));
