@@ -2,10 +2,12 @@ import '@/theme/unistyles';
 
 import { configure } from '@testing-library/react-native';
 import { format } from 'node:util';
+import { View } from 'react-native';
 
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => ({
+  ...jest.requireActual('react-native-keyboard-controller/jest'),
+  KeyboardChatScrollView: jest.requireActual('./FakeListScrollView').FakeListScrollView,
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -35,6 +37,8 @@ beforeEach(() => {
   jest.useFakeTimers();
   // Peers and timers update an app at any moment, as on a phone, so updates outside `act` are expected.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  // React Native's mock never calls back.
+  jest.mocked(View.prototype.measureInWindow).mockImplementation((onMeasure) => onMeasure(12, 400, 200, 40));
 
   consoleMessages = [];
   for (const method of ['error', 'warn'] as const) {
