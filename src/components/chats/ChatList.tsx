@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/Button';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useSameNameSuffixes } from '@/hooks/useSameNameSuffixes';
 import { spacing } from '@/theme/tokens';
 import type { ChatListItem } from '@/types/chat';
 
@@ -20,7 +19,6 @@ export function ChatList({ chats }: { chats: ChatListItem[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const bottomInset = useBottomInset();
-  const suffixes = useSameNameSuffixes();
   const [buttonHeight, setButtonHeight] = useState(0);
 
   return (
@@ -30,7 +28,7 @@ export function ChatList({ chats }: { chats: ChatListItem[] }): ReactElement {
         keyExtractor={(chat) => chat.id}
         renderItem={({ item: chat, index }) => (
           <CardListItem isFirst={index === 0} isLast={index === chats.length - 1}>
-            <ChatRow chat={chat} suffix={suffixes.get(chat.peerId)} />
+            <ChatRow chat={chat} />
           </CardListItem>
         )}
         // The default follows the first visible row, which would hide a chat that moves to the top.

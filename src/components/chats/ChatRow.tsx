@@ -10,12 +10,7 @@ import { buildChatPreview, formatPreviewText } from './chat-preview';
 import { ChatPreviewLine } from './ChatPreviewLine';
 import { ChatRowLayout } from './ChatRowLayout';
 
-interface ChatRowProps {
-  chat: ChatListItem;
-  suffix: string | undefined;
-}
-
-export const ChatRow = memo(function ChatRow({ chat, suffix }: ChatRowProps): ReactElement {
+export const ChatRow = memo(function ChatRow({ chat }: { chat: ChatListItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const preview = buildChatPreview(t, chat, useSetting('hidePreviews'));
@@ -24,7 +19,6 @@ export const ChatRow = memo(function ChatRow({ chat, suffix }: ChatRowProps): Re
   return (
     <ChatRowLayout
       chat={chat}
-      suffix={suffix}
       time={chat.lastActivityAt}
       unreadCount={chat.unreadCount}
       contentLabel={joinLabel(formatPreviewText(preview), statusLabel)}

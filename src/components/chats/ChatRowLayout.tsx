@@ -12,12 +12,12 @@ import { IdSuffixChip } from '@/components/ui/IdSuffixChip';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsInRange } from '@/hooks/usePresence';
+import { useSameNameSuffix } from '@/hooks/useSameNameSuffix';
 import type { Chat } from '@/types/chat';
 import { joinLabel } from '@/utils/join-label';
 
 interface ChatRowLayoutProps {
   chat: Chat;
-  suffix: string | undefined;
   time: number;
   unreadCount?: number;
   /** The screen reader's text for `children`. */
@@ -30,7 +30,6 @@ interface ChatRowLayoutProps {
 /** The layout that a row of Chats and a search result share. With large text the time gets its own line. */
 export function ChatRowLayout({
   chat,
-  suffix,
   time,
   unreadCount = 0,
   contentLabel,
@@ -40,6 +39,7 @@ export function ChatRowLayout({
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const isInRange = useIsInRange(chat.recipientIds) && chat.membership === 'active';
+  const suffix = useSameNameSuffix(chat.peerId);
   const timeText = useFormatters().formatTimeOrDate(time);
   const isGroup = chat.type === 'group';
 
@@ -69,7 +69,7 @@ export function ChatRowLayout({
             <AppText variant="bodyStrong" numberOfLines={isLargeText ? 3 : 1} style={styles.name}>
               {chat.name}
             </AppText>
-            {suffix !== undefined && <IdSuffixChip suffix={suffix} />}
+            {suffix !== null && <IdSuffixChip suffix={suffix} />}
             {chat.locked && <Icon scalesWithText name="lock-closed" size={14} color="textMuted" />}
           </View>
           {!isLargeText && timestamp}

@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { useAction } from '@/hooks/useAction';
-import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
+import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 
 /** Renders nothing while this phone is visible. */
 export function HiddenBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
-  const { settings } = useServices();
   const isVisible = useSetting('visible');
-  const visibilityChange = useAction(() => settings.updateSettings({ visible: true }));
+  const updateSettings = useUpdateSettings();
 
   if (isVisible) return null;
   return (
@@ -21,7 +19,7 @@ export function HiddenBanner({ style }: { style?: StyleProp<ViewStyle> }): React
       icon="eye-off"
       title={t('nearby.hidden.title')}
       text={t('nearby.hidden.text')}
-      action={{ title: t('nearby.hidden.action'), onPress: visibilityChange.mutate }}
+      action={{ title: t('nearby.hidden.action'), onPress: () => updateSettings({ visible: true }) }}
       style={style}
     />
   );

@@ -14,14 +14,12 @@ import { buildSnippet } from './snippet';
 
 interface MessageResultRowProps {
   chat: Chat;
-  suffix: string | undefined;
   message: MessageSearchResult;
   terms: string[];
 }
 
 export const MessageResultRow = memo(function MessageResultRow({
   chat,
-  suffix,
   message,
   terms,
 }: MessageResultRowProps): ReactElement {
@@ -35,7 +33,6 @@ export const MessageResultRow = memo(function MessageResultRow({
   return (
     <ChatRowLayout
       chat={chat}
-      suffix={suffix}
       time={message.sentAt}
       contentLabel={prefix + segments.map((segment) => segment.text).join('')}
       onPress={() => navigation.navigate('Chat', { chatId: chat.id, anchorMessageId: message.id })}

@@ -10,7 +10,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useMessageSearch } from '@/hooks/useMessageSearch';
-import { useSameNameSuffixes } from '@/hooks/useSameNameSuffixes';
 import { spacing } from '@/theme/tokens';
 import type { ChatListItem } from '@/types/chat';
 
@@ -20,7 +19,6 @@ import { buildSearchItems, type SearchItem } from './search-items';
 export function SearchResults({ query, chats }: { query: string; chats: ChatListItem[] }): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const suffixes = useSameNameSuffixes();
   const { messages, terms, isLoading, loadMore } = useMessageSearch(query, useIsFocused());
   const items = useMemo(() => buildSearchItems(query, chats, messages), [query, chats, messages]);
   const listRef = useRef<FlashListRef<SearchItem>>(null);
@@ -32,14 +30,9 @@ export function SearchResults({ query, chats }: { query: string; chats: ChatList
   function renderItem({ item }: { item: SearchItem }): ReactElement {
     if (item.type === 'heading') return <SectionHeading title={t(`search.${item.key}`)} />;
     const { chat, message } = item;
-    const suffix = suffixes.get(chat.peerId);
     return (
       <CardListItem isFirst={item.isFirst} isLast={item.isLast}>
-        {message ? (
-          <MessageResultRow chat={chat} suffix={suffix} message={message} terms={terms} />
-        ) : (
-          <ChatRow chat={chat} suffix={suffix} />
-        )}
+        {message ? <MessageResultRow chat={chat} message={message} terms={terms} /> : <ChatRow chat={chat} />}
       </CardListItem>
     );
   }
