@@ -1,35 +1,48 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { StatusTick } from '@/components/ui/StatusTick';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useMessageTime } from '@/hooks/useMessageTime';
 import type { ColorName } from '@/theme/themes';
 import type { Message } from '@/types/message';
 
 const NO_BREAK_SPACE = '\u00A0';
+const TICK_WIDTH_IN_CHARACTERS = 3;
 
 interface MessageMetaProps {
   message: Message;
   color: ColorName;
 }
 
-/** One unbreakable run of text, so it can be nested in a paragraph. The label of the bubble speaks it. */
-export function MessageMeta({ message, color }: MessageMetaProps): ReactElement {
+function useMetaText(message: Message): string {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  const time = formatTime(message.sentAt);
-  const text = message.editedAt !== null && !message.deleted ? `${t('chat.edited')} ${time}` : time;
+  const time = useMessageTime(message);
+  return message.editedAt !== null && !message.deleted ? `${t('chat.edited')} ${time}` : time;
+}
 
+/** Decorative: the label of the bubble includes the time and the status. */
+export function MessageMeta({ message, color }: MessageMetaProps): ReactElement {
+  const { status } = message;
   return (
-    <AppText aria-hidden variant="mono" color={color}>
-      {text.replace(/\s/g, NO_BREAK_SPACE)}
-      {message.status && (
-        <>
-          {NO_BREAK_SPACE}
-          <StatusTick status={message.status} size={14} color={color} />
-        </>
-      )}
-    </AppText>
+    <View aria-hidden style={styles.meta}>
+      <AppText variant="mono" color={color} style={styles.text}>
+        {useMetaText(message)}
+      </AppText>
+      {status && <StatusTick status={status} size={15} color={status === 'failed' ? 'error' : color} />}
+    </View>
   );
 }
+
+/** Ends a paragraph with a blank as wide as `MessageMeta`, whose font is monospaced. It wraps as one word. */
+export function MessageMetaSpacer({ message }: { message: Message }): ReactElement {
+  const characterCount = useMetaText(message).length + (message.status ? TICK_WIDTH_IN_CHARACTERS : 0);
+  return <AppText variant="mono">{` ${NO_BREAK_SPACE.repeat(characterCount)}`}</AppText>;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  meta: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs },
+  text: { flexShrink: 1 },
+}));

@@ -1,0 +1,11 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+import type { MessageSummary } from '@/types/message';
+
+import { useFormatters } from './useFormatters';
+
+/** Returns the time of sending, with its day when the message arrived on another day. */
+export function useMessageTime({ sentAt, receivedAt }: MessageSummary): string {
+  const { formatDateTime, formatTime } = useFormatters();
+  return isSameDay(sentAt, receivedAt) ? formatTime(sentAt) : formatDateTime(sentAt);
+}
