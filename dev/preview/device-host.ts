@@ -15,6 +15,8 @@ export interface DeviceControls {
   biometricResult: AuthenticationResult | 'no passcode';
   /** Each increment interrupts the current recording. */
   interruptionCount: number;
+  /** Each increment deletes the attachment files and keeps their messages. */
+  fileDeletionCount: number;
   /** Each increment replaces the iframe. */
   restartCount: number;
 }

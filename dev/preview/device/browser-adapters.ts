@@ -1,4 +1,5 @@
 import type { NearbyTransportModule, PlatformAdapters, Sharing } from '@/platform/interfaces';
+import { ATTACHMENT_DIRECTORY } from '@/services/attachments/attachment-files';
 import type { FakeDevice } from '../../fakes/fake-device';
 import { exportFile } from '../../fakes/fake-sharing';
 import type { DeviceControls, DeviceHost } from '../device-host';
@@ -20,6 +21,9 @@ export function createBrowserAdapters(device: FakeDevice, host: DeviceHost): Pla
   const unsubscribe = host.controls.subscribe((controls, previousControls) => {
     applyControls(device, controls);
     if (controls.interruptionCount > previousControls.interruptionCount) audio.interruptRecording();
+    if (controls.fileDeletionCount > previousControls.fileDeletionCount) {
+      fileSystem.deleteDirectory(fileSystem.dataDirectoryUri + ATTACHMENT_DIRECTORY);
+    }
   });
   window.addEventListener('pagehide', unsubscribe);
 

@@ -25,7 +25,7 @@ function Toggle({ device, name, label }: ToggleProps): ReactElement {
 }
 
 export function DeviceControlBar({ device }: { device: PreviewDevice }): ReactElement {
-  const { biometricResult, interruptionCount, restartCount } = useStore(device.controls);
+  const { biometricResult, interruptionCount, fileDeletionCount, restartCount } = useStore(device.controls);
   const { setState } = device.controls;
   return (
     <div className="device-controls" role="group" aria-label={`${device.label} controls`}>
@@ -55,6 +55,9 @@ export function DeviceControlBar({ device }: { device: PreviewDevice }): ReactEl
           />
           <button className="button" onClick={() => setState({ interruptionCount: interruptionCount + 1 })}>
             Interrupt recording
+          </button>
+          <button className="button" onClick={() => setState({ fileDeletionCount: fileDeletionCount + 1 })}>
+            Delete attachment files
           </button>
         </div>
       </details>

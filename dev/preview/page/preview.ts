@@ -33,6 +33,7 @@ const INITIAL_CONTROLS: DeviceControls = {
   isStorageFull: false,
   biometricResult: 'success',
   interruptionCount: 0,
+  fileDeletionCount: 0,
   restartCount: 0,
 };
 

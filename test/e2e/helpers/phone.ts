@@ -78,6 +78,10 @@ export class Phone {
     return this.controls.getByText('Interrupt recording').dispatchEvent('click');
   }
 
+  deleteAttachmentFiles(): Promise<void> {
+    return this.operateMenu(() => this.controls.getByText('Delete attachment files').click());
+  }
+
   async pickPhotos(names: PictureName[]): Promise<void> {
     for (const name of names) await this.pickFile(name);
     await this.picker.getByRole('button', { name: 'Add' }).click();
