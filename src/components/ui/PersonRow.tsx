@@ -17,6 +17,8 @@ interface PersonRowProps {
   /** A person's installId, or with `isGroup` a chatId. */
   id: string;
   name: string;
+  /** Gives the avatar its initial when `name` is "You". */
+  avatarName?: string;
   isGroup?: boolean;
   isInRange?: boolean;
   suffix?: string;
@@ -36,6 +38,7 @@ interface PersonRowProps {
 export function PersonRow({
   id,
   name,
+  avatarName = name,
   isGroup,
   isInRange,
   suffix,
@@ -52,7 +55,7 @@ export function PersonRow({
 
   const content = (
     <>
-      <Avatar id={id} name={name} isGroup={isGroup} isInRange={isInRange} />
+      <Avatar id={id} name={avatarName} isGroup={isGroup} isInRange={isInRange} />
       <View style={styles.texts}>
         <View style={[styles.nameLine, isLargeText && styles.wrappedNameLine]}>
           <AppText variant="bodyStrong" numberOfLines={isLargeText ? undefined : 2} style={styles.name}>

@@ -1,3 +1,33 @@
 import type { Translation } from '../translation';
 
-export const polls: Translation<'polls'> = {};
+export const polls: Translation<'polls'> = {
+  chooseOne: 'Birini seç',
+  chooseMany: 'Bir ya da birkaçını seç',
+  votes_one: '{{count}} oy',
+  votes_other: '{{count}} oy',
+  viewVotes_one: '{{count}} oyu gör',
+  viewVotes_other: '{{count}} oyu gör',
+  noVotes: 'Henüz oy yok',
+  withdrawHint: 'Oyunu geri çeker',
+  voters_one: '{{count}} kişi oy verdi',
+  voters_other: '{{count}} kişi oy verdi',
+  composer: {
+    title: 'Yeni anket',
+    question: 'Soru',
+    questionPlaceholder: 'Bir soru sor',
+    questionRequired: 'Anketin için bir soru yaz',
+    options: 'Seçenekler',
+    option: '{{position}}. seçenek',
+    addOption: 'Seçenek ekle',
+    removeOption: '{{position}}. seçeneği kaldır',
+    optionRequired: 'Ankette en az {{minOptions}} seçenek olmalı',
+    optionDuplicate: 'Bu seçenek ankette zaten var',
+    tooLong: 'En fazla {{maxLength}} karakter kullan',
+    remaining_one: '{{count}} seçenek daha ekleyebilirsin.',
+    remaining_other: '{{count}} seçenek daha ekleyebilirsin.',
+    full: 'Bir ankette en fazla {{maxOptions}} seçenek olabilir.',
+    multipleChoice: 'Çoklu seçim',
+    send: 'Anketi gönder',
+    discardTitle: 'Bu anket silinsin mi?',
+  },
+};

@@ -1,0 +1,12 @@
+import { useAction } from './useAction';
+import { useServices } from './useServices';
+
+/** Returns a function that makes `emoji` the user's reaction, or removes it when it already is. */
+export function useToggleReaction(messageId: string): (emoji: string) => void {
+  const { history, messages } = useServices();
+  return useAction((emoji: string) => {
+    // The rendered message may not yet include the previous tap.
+    const ownReaction = history.getMessage(messageId)?.reactions.find(({ user }) => user.isSelf);
+    messages.setReaction(messageId, ownReaction?.emoji === emoji ? null : emoji);
+  }).mutate;
+}
