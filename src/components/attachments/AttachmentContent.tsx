@@ -22,7 +22,7 @@ export function AttachmentContent({ chat, ...viewProps }: AttachmentContentProps
   if (message.kind === 'photo') return <PhotoContent {...viewProps} transfer={transfer} />;
   const Content = message.kind === 'voice' ? VoiceContent : FileContent;
   return (
-    <View style={{ width }}>
+    <View style={{ width, maxWidth: '100%' }}>
       <Content {...viewProps} transfer={transfer} />
     </View>
   );

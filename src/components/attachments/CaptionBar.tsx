@@ -57,7 +57,9 @@ const styles = StyleSheet.create((theme) => ({
   input: {
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: theme.spacing.lg,
-    paddingVertical: theme.spacing.md,
+    // A multiline iOS input ignores `paddingVertical`.
+    paddingTop: theme.spacing.md,
+    paddingBottom: theme.spacing.md,
     color: theme.colors.onMedia,
   },
 }));

@@ -37,7 +37,7 @@ export function PhotoContent({
   }
 
   return (
-    <View style={{ width, minHeight: height }}>
+    <View style={{ width, maxWidth: '100%', minHeight: height }}>
       {transfer.isFileAvailable && !isUnreadable ? (
         <AppPressable
           role="button"

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import type { ImageFile } from '@/platform/interfaces';

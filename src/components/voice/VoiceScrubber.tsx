@@ -37,12 +37,8 @@ export function VoiceScrubber({
   const [draggedFraction, setDraggedFraction] = useState<number | null>(null);
   const playedFraction = durationMs > 0 ? Math.min(positionMs / durationMs, 1) : 0;
   const fraction = draggedFraction ?? playedFraction;
-  // Keeps a drag to the right from starting a reply.
-  const sliderGesture = Gesture.Native()
-    .enabled(!disabled)
-    .shouldActivateOnStart(true)
-    .disallowInterruption(true)
-    .shouldCancelWhenOutside(false);
+  // A drag that the slider has taken must not become the row's swipe to reply.
+  const sliderGesture = Gesture.Native().enabled(!disabled).disallowInterruption(true);
 
   function completeSeek(value: number): void {
     setDraggedFraction(null);
