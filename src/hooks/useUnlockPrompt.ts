@@ -27,10 +27,9 @@ export function useUnlockPrompt(
   const promptedLockCount = useRef<number | null>(null);
 
   const { data: result, mutate: startPrompt } = useMutation({
-    mutationFn: async (trigger: 'automatic' | 'press') => {
+    mutationFn: async (acceptsNoCredential: boolean) => {
       const promptResult = await showPrompt(promptMessage);
-      // Without a device passcode the lock opens on a press, after the screen has said why.
-      if (promptResult === 'success' || (promptResult === 'noCredential' && trigger === 'press')) onUnlock();
+      if (promptResult === 'success' || (promptResult === 'noCredential' && acceptsNoCredential)) onUnlock();
       return promptResult;
     },
   });
@@ -38,8 +37,9 @@ export function useUnlockPrompt(
   useEffect(() => {
     if (!isActive || !isInFront || promptedLockCount.current === lockCount) return;
     promptedLockCount.current = lockCount;
-    startPrompt('automatic');
+    startPrompt(false);
   }, [isActive, isInFront, lockCount, startPrompt]);
 
-  return { result, requestUnlock: () => startPrompt('press') };
+  // Without a device passcode the lock opens, but only after the screen has said why.
+  return { result, requestUnlock: () => startPrompt(result === 'noCredential') };
 }
