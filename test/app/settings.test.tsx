@@ -60,6 +60,18 @@ test.each([
   expect(app.identity.getIdentity()?.displayName).toBe('Deniz');
 });
 
+test('dismissing the name editor asks before it discards typed text', async () => {
+  const { app } = await renderOnboardedApp();
+  await app.openScreen('Settings');
+  await app.press(/Change your name/);
+  await app.enterText('Your name', 'Deniz Y');
+
+  await app.press('Dismiss');
+  await app.press('Keep editing');
+
+  expect(app.getByDisplayValue('Deniz Y')).toBeOnTheScreen();
+});
+
 test('a language applies at once, and after a restart', async () => {
   const { app } = await renderOnboardedApp();
   await app.openScreen('Settings');

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
@@ -17,17 +17,22 @@ const formSchema = z.object({ displayName: displayNameSchema });
 
 interface DisplayNameFormProps {
   displayName: string;
+  onDirtyChange: (isDirty: boolean) => void;
   onSaved: () => void;
 }
 
-export function DisplayNameForm({ displayName, onSaved }: DisplayNameFormProps): ReactElement {
+export function DisplayNameForm({ displayName, onDirtyChange, onSaved }: DisplayNameFormProps): ReactElement {
   const { t } = useTranslation();
   const { identity } = useServices();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName },
   });
   const saveName = useAction((name: string) => identity.setDisplayName(name), onSaved);
+
+  useEffect(() => {
+    onDirtyChange(formState.isDirty);
+  }, [formState.isDirty, onDirtyChange]);
 
   function submitForm(): void {
     void handleSubmit((values) => saveName.mutate(values.displayName))();

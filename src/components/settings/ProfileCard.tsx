@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIdentity } from '@/hooks/useIdentity';
@@ -12,7 +14,11 @@ import { DisplayNameForm } from './DisplayNameForm';
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const { installId, displayName } = useIdentity();
-  const [isEditing, setIsEditing] = useState(false);
+  const [editorState, setEditorState] = useState<'closed' | 'open' | 'confirmingDiscard'>('closed');
+  const [hasChanges, setHasChanges] = useState(false);
+  // An accepted invite can open a chat above Settings, where the editor must not stay open to ask.
+  const isFocused = useIsFocused();
+  if (!isFocused && editorState !== 'closed') setEditorState('closed');
 
   return (
     <>
@@ -22,12 +28,25 @@ export function ProfileCard(): ReactElement {
           name={displayName}
           suffix={getIdSuffix(installId)}
           subtitle={t('settings.name.change')}
-          onPress={() => setIsEditing(true)}
+          onPress={() => setEditorState('open')}
         />
       </Card>
-      <Sheet visible={isEditing} title={t('settings.name.change')} onClose={() => setIsEditing(false)}>
-        <DisplayNameForm displayName={displayName} onSaved={() => setIsEditing(false)} />
+      <Sheet
+        visible={editorState !== 'closed'}
+        title={t('settings.name.change')}
+        onClose={() => setEditorState(hasChanges ? 'confirmingDiscard' : 'closed')}
+      >
+        <DisplayNameForm
+          displayName={displayName}
+          onDirtyChange={setHasChanges}
+          onSaved={() => setEditorState('closed')}
+        />
       </Sheet>
+      <DiscardSheet
+        visible={editorState === 'confirmingDiscard'}
+        onConfirm={() => setEditorState('closed')}
+        onClose={() => setEditorState('open')}
+      />
     </>
   );
 }
