@@ -1,0 +1,40 @@
+import type { DeviceNetwork, TestPhone } from '../helpers/device-network';
+import { Model } from './model';
+
+/** How often each action took effect and each outcome occurred. */
+export type EventCounts = Record<string, number>;
+
+/** The state of one schedule while it runs. */
+export class Simulation {
+  readonly model = new Model();
+  /** Each function ends one fault that is still active. */
+  readonly faultCleanups = new Set<() => void>();
+  /** The installIds that may leave a group or be removed from one. */
+  readonly departureCandidateIds = new Set<string>();
+  private textCount = 0;
+
+  constructor(
+    readonly network: DeviceNetwork,
+    private readonly eventCounts: EventCounts,
+  ) {}
+
+  get phones(): TestPhone[] {
+    return this.network.phones;
+  }
+
+  getPhone(installId: string): TestPhone {
+    const phone = this.phones.find((candidate) => candidate.installId === installId);
+    if (!phone) throw new Error(`No phone has installId ${installId}`);
+    return phone;
+  }
+
+  /** No result contains another result. */
+  createUniqueText(): string {
+    this.textCount += 1;
+    return `text-${this.textCount}-end`;
+  }
+
+  countEvent(name: string): void {
+    this.eventCounts[name] = (this.eventCounts[name] ?? 0) + 1;
+  }
+}
