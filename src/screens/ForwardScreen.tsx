@@ -1,12 +1,50 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { ForwardPicker } from '@/components/forward/ForwardPicker';
+import { useWritableChats } from '@/components/forward/useWritableChats';
+import { DeletedMessageScreen } from '@/components/message-actions/DeletedMessageScreen';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useMessage } from '@/hooks/useMessage';
+import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme/tokens';
 
-export function ForwardScreen(): ReactElement {
+const FILL_STYLE = { flex: 1 };
+
+export function ForwardScreen({ navigation, route }: ScreenProps<'Forward'>): ReactElement {
+  const { t } = useTranslation();
+  const message = useMessage(route.params.chatId, route.params.messageId);
+  const chats = useWritableChats();
+  // The keyboard covers the home bar, so it may also cover the padding for it.
+  const keyboardOffset = spacing.md - useBottomInset();
+  const header = <ScreenHeader leading="close" title={t('actions.forward.title')} />;
+
+  if (!message || message.deleted) return <DeletedMessageScreen header={header} />;
+  if (chats.length === 0) {
+    return (
+      <ScrollScreen header={header}>
+        <EmptyState
+          icon="arrow-redo"
+          title={t('actions.forward.noChats.title')}
+          text={t('actions.forward.noChats.text')}
+        >
+          <Button title={t('actions.forward.noChats.action')} onPress={() => navigation.replace('Nearby')} />
+        </EmptyState>
+      </ScrollScreen>
+    );
+  }
   return (
     <Screen>
-      <ScreenHeader />
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={FILL_STYLE}>
+        {header}
+        <ForwardPicker message={message} chats={chats} />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }

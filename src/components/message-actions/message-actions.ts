@@ -30,9 +30,9 @@ export function canChangeMessage({ chat, message }: MessageState): boolean {
   return isChatWritable(chat) && !message.deleted;
 }
 
-export function canRetryMessage(state: MessageState): boolean {
-  return (
-    canChangeMessage(state) && state.receipts.some(({ status, counted }) => status === 'failed' && counted)
+function hasFailedRecipient({ chat, receipts }: MessageState): boolean {
+  return receipts.some(
+    ({ installId, status }) => status === 'failed' && chat.recipientIds.includes(installId),
   );
 }
 
@@ -45,7 +45,7 @@ export function listMessageActions(state: MessageState, isPinned: boolean): Mess
   const { message } = state;
   const canChange = canChangeMessage(state);
   const availability: Record<MessageAction, boolean> = {
-    retry: canRetryMessage(state),
+    retry: canChange && hasFailedRecipient(state),
     reply: canChange,
     edit: canChange && message.isOwn && message.kind === 'text',
     forward: hasCompleteContent(message),

@@ -1,0 +1,129 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { CardListItem } from '@/components/ui/CardListItem';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { MessageSummaryLine } from '@/components/ui/MessageSummaryLine';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useAction } from '@/hooks/useAction';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNotices } from '@/hooks/useNotices';
+import { useServices } from '@/hooks/useServices';
+import { spacing } from '@/theme/tokens';
+import type { Chat } from '@/types/chat';
+import type { Message } from '@/types/message';
+import { foldForSearch, splitSearchTerms } from '@/utils/text';
+
+import { ForwardBar } from './ForwardBar';
+import { ForwardChatRow } from './ForwardChatRow';
+
+const CONTENT_CONTAINER_STYLE = { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg };
+
+interface ForwardPickerProps {
+  message: Message;
+  /** The chats in which the user can send. */
+  chats: Chat[];
+}
+
+export function ForwardPicker({ message, chats }: ForwardPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { messages } = useServices();
+  const { showNotice } = useNotices();
+  const { formatList } = useFormatters();
+  const [query, setQuery] = useState('');
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+
+  const terms = splitSearchTerms(query);
+  const matchingChats = chats.filter((chat) =>
+    terms.every((term) => foldForSearch(chat.name).includes(term)),
+  );
+  // A selected chat leaves `chats` when the user is removed from it.
+  const selectedChats = chats.filter((chat) => selectedIds.includes(chat.id));
+  const selectedNames = selectedChats.map((chat) => chat.name);
+
+  const forward = useAction(
+    () =>
+      messages.forwardMessage(
+        message.id,
+        selectedChats.map((chat) => chat.id),
+      ),
+    () => {
+      showNotice({ icon: 'arrow-redo', title: t('actions.forward.done'), text: formatList(selectedNames) });
+      // Copying a large attachment can outlast this screen.
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  );
+
+  function toggleChat(chatId: string): void {
+    setSelectedIds((ids) => (ids.includes(chatId) ? ids.filter((id) => id !== chatId) : [...ids, chatId]));
+  }
+
+  return (
+    <>
+      <SearchField value={query} style={styles.search} onChangeText={setQuery} />
+      <FlashList
+        data={matchingChats}
+        keyExtractor={(chat) => chat.id}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={CONTENT_CONTAINER_STYLE}
+        ListHeaderComponent={terms.length === 0 ? <MessagePreview message={message} /> : null}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title={t('actions.forward.noResults.title')}
+            text={t('actions.forward.noResults.text')}
+          />
+        }
+        renderItem={({ item: chat, index }) => (
+          <CardListItem isFirst={index === 0} isLast={index === matchingChats.length - 1}>
+            <ForwardChatRow
+              chat={chat}
+              checked={selectedIds.includes(chat.id)}
+              onPress={() => toggleChat(chat.id)}
+            />
+          </CardListItem>
+        )}
+      />
+      <ForwardBar
+        chatNames={selectedNames}
+        isSending={forward.isPending || forward.isSuccess}
+        onSend={forward.mutate}
+      />
+    </>
+  );
+}
+
+function MessagePreview({ message }: { message: Message }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={styles.preview}>
+        <Icon name="arrow-redo" size={20} color="primary" />
+        <MessageSummaryLine message={message} color="text" numberOfLines={2} />
+      </View>
+      <SectionHeading title={t('actions.forward.chats')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  search: { marginHorizontal: theme.spacing.lg, marginBottom: theme.spacing.md },
+  preview: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+    borderRadius: theme.radius.banner,
+    backgroundColor: theme.colors.primaryTint,
+  },
+}));
