@@ -15,6 +15,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
 import { MAX_DISPLAY_NAME_LENGTH } from '@/protocol/limits';
@@ -26,6 +27,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const { t } = useTranslation();
   const { os } = useAdapters().system;
   const { connections, identity } = useServices();
+  const isLargeText = useIsLargeText();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -39,18 +41,20 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   });
   const submitForm = handleSubmit(({ displayName }) => onboarding.mutate(displayName));
 
+  // With large text or the keyboard, this button in the footer would leave too little room for the field.
+  const restoreButton = (
+    <Button
+      small
+      variant="text"
+      title={t('onboarding.restore')}
+      disabled={onboarding.isPending}
+      onPress={() => navigation.navigate('Restore')}
+    />
+  );
   const footer = (
     <>
       <Button title={t('common.continue')} loading={onboarding.isPending} onPress={submitForm} />
-      {!isKeyboardVisible && (
-        <Button
-          small
-          variant="text"
-          title={t('onboarding.restore')}
-          disabled={onboarding.isPending}
-          onPress={() => navigation.navigate('Restore')}
-        />
-      )}
+      {!isKeyboardVisible && !isLargeText && restoreButton}
     </>
   );
 
@@ -80,6 +84,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
         onSubmitEditing={() => submitForm()}
       />
       <Footnote text={t(`onboarding.permission.${os}`)} />
+      {isLargeText && restoreButton}
     </ScrollScreen>
   );
 }

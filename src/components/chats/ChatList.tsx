@@ -1,23 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Button } from '@/components/ui/Button';
 import { CardListItem } from '@/components/ui/CardListItem';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { spacing } from '@/theme/tokens';
 import type { ChatListItem } from '@/types/chat';
 
 import { ChatRow } from './ChatRow';
 import { ChatsBanners } from './ChatsBanners';
+import { NewChatButton } from './NewChatButton';
 
 /** The last row scrolls clear of the floating button, whose height depends on the text size. */
 export function ChatList({ chats }: { chats: ChatListItem[] }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const bottomInset = useBottomInset();
   const [buttonHeight, setButtonHeight] = useState(0);
 
@@ -45,12 +41,7 @@ export function ChatList({ chats }: { chats: ChatListItem[] }): ReactElement {
         style={styles.floatingButton(bottomInset)}
         onLayout={(event) => setButtonHeight(event.nativeEvent.layout.height)}
       >
-        <Button
-          icon="add"
-          title={t('chats.newChat')}
-          style={styles.buttonShadow}
-          onPress={() => navigation.navigate('Nearby')}
-        />
+        <NewChatButton />
       </View>
     </View>
   );
@@ -59,5 +50,4 @@ export function ChatList({ chats }: { chats: ChatListItem[] }): ReactElement {
 const styles = StyleSheet.create((theme) => ({
   container: { flex: 1 },
   floatingButton: (bottom: number) => ({ position: 'absolute', right: theme.spacing.lg, bottom }),
-  buttonShadow: { boxShadow: theme.shadows.floating },
 }));

@@ -27,7 +27,7 @@ export function ChatsBanners({ hasChats }: { hasChats: boolean }): ReactElement 
       <HiddenBanner style={styles.banner} />
       {isSearching && (hasPeers || hasChats) && (
         <Banner
-          tone={hasPeers ? 'primary' : 'neutral'}
+          tone="primary"
           icon="radio"
           title={hasPeers ? t('chats.summary.nearby', { count: peerIds.length }) : undefined}
           text={hasPeers ? connectedText : t('chats.summary.nobody')}

@@ -16,7 +16,14 @@ export function EmptyChats(): ReactElement {
   const paddingBottom = useBottomInset() + spacing.xxxl;
 
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom }}>
+    <ScrollView
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.xs,
+        paddingBottom,
+      }}
+    >
       <ChatsBanners hasChats={false} />
       <EmptyState title={t('chats.empty.title')} text={t('chats.empty.text')}>
         <Button icon="radio" title={t('chats.newChat')} onPress={() => navigation.navigate('Nearby')} />

@@ -42,7 +42,7 @@ export function InviteButtons({ prompt, onDismiss }: InviteButtonsProps): ReactE
   const disabled = phase === 'appearing';
   return (
     <View style={styles.column}>
-      <View style={isLargeText ? styles.column : styles.row}>
+      <View style={isLargeText ? styles.stack : styles.row}>
         <Button
           variant="tinted"
           title={t('nearby.incoming.decline')}
@@ -73,6 +73,7 @@ export function InviteButtons({ prompt, onDismiss }: InviteButtonsProps): ReactE
 const styles = StyleSheet.create((theme) => ({
   column: { gap: theme.spacing.sm },
   row: { flexDirection: 'row', gap: theme.spacing.md },
+  stack: { flexDirection: 'column-reverse', gap: theme.spacing.sm },
   rowButton: { flex: 1 },
   blockButton: { alignSelf: 'center' },
 }));

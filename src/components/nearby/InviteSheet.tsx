@@ -9,13 +9,12 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { type InvitePrompt, useInvitePrompt } from '@/hooks/useInvitePrompt';
 import { useServices } from '@/hooks/useServices';
 
 import { InviteButtons } from './InviteButtons';
 import { InviterId } from './InviterId';
-
-const AVATAR_SIZE = 80;
 
 function describePrompt(t: TFunction, { invite, phase }: InvitePrompt): { title: string; text: string } {
   const { displayName: name, sharedGroupName: groupName, isKnown } = invite;
@@ -38,6 +37,7 @@ function describePrompt(t: TFunction, { invite, phase }: InvitePrompt): { title:
 export function InviteSheet(): ReactElement {
   const { t } = useTranslation();
   const { connections } = useServices();
+  const avatarSize = useIsLargeText() ? 48 : 80;
   const prompt = useInvitePrompt();
   const { title, text } = prompt ? describePrompt(t, prompt) : { title: '', text: '' };
 
@@ -56,9 +56,9 @@ export function InviteSheet(): ReactElement {
               <Badge tone="neutral" text={t('nearby.incoming.waiting', { count: prompt.waitingCount })} />
             )}
             {prompt.phase === 'ended' ? (
-              <IconTile round icon="hourglass-outline" tone="neutral" size={AVATAR_SIZE} />
+              <IconTile round icon="hourglass-outline" tone="neutral" size={avatarSize} />
             ) : (
-              <Avatar id={prompt.invite.installId} name={prompt.invite.displayName} size={AVATAR_SIZE} />
+              <Avatar id={prompt.invite.installId} name={prompt.invite.displayName} size={avatarSize} />
             )}
             <AppText centered role="heading" aria-live="polite" variant="title" style={styles.text}>
               {title}

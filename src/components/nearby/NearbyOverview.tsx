@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { IdSuffixChip } from '@/components/ui/IdSuffixChip';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useIdentity } from '@/hooks/useIdentity';
 import { useNearby } from '@/hooks/useNearby';
 import { useSetting } from '@/hooks/useSetting';
@@ -14,9 +15,10 @@ import { AvailabilityBanner } from './AvailabilityBanner';
 import { HiddenBanner } from './HiddenBanner';
 import { PeerRings } from './PeerRings';
 
-/** The top of Nearby: the state of the search, and how others see this phone. */
+/** The state of the search, and how others see this phone. Large text needs the height of the rings. */
 export function NearbyOverview({ hasFoundNobody }: { hasFoundNobody: boolean }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const identity = useIdentity();
   const isVisible = useSetting('visible');
   const peers = useNearby((state) => state.peers);
@@ -27,16 +29,20 @@ export function NearbyOverview({ hasFoundNobody }: { hasFoundNobody: boolean }):
     <View>
       <AvailabilityBanner style={styles.banner} />
       <HiddenBanner style={styles.banner} />
-      <PeerRings identity={identity} peers={Object.values(peers)} isSearching={isSearching} />
+      {!isLargeText && (
+        <PeerRings identity={identity} peers={Object.values(peers)} isSearching={isSearching} />
+      )}
       <AppText centered aria-live="polite" variant="bodyStrong" style={styles.status}>
         {isSearching ? searchText : t('nearby.unavailable')}
       </AppText>
-      <View accessible style={styles.identity}>
-        <AppText centered variant="detail" color="textMuted" style={styles.identityText}>
-          {t(isVisible ? 'nearby.visibleAs' : 'nearby.hiddenAs', { name: identity.displayName })}
-        </AppText>
-        <IdSuffixChip suffix={getIdSuffix(identity.installId)} />
-      </View>
+      {isSearching && (
+        <View accessible style={styles.identity}>
+          <AppText centered variant="detail" color="textMuted" style={styles.identityText}>
+            {t(isVisible ? 'nearby.visibleAs' : 'nearby.hiddenAs', { name: identity.displayName })}
+          </AppText>
+          <IdSuffixChip suffix={getIdSuffix(identity.installId)} />
+        </View>
+      )}
     </View>
   );
 }

@@ -2,7 +2,8 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { foldForSearch, sanitizeLine } from '@/utils/text';
 
-/** In graphemes. The context is short enough for the match to start on the first line. */
+/** Lengths are in graphemes. Text before a later match is cut, so that the match fits within two lines. */
+const MAX_UNCUT_MATCH_INDEX = 36;
 const MAX_LEADING_CONTEXT = 24;
 const MAX_SNIPPET_LENGTH = 140;
 const ELLIPSIS = '…';
@@ -37,7 +38,7 @@ function findMatchedGraphemes(graphemes: string[], foldedTerms: string[]): boole
 
 /** Prefers the start of a word. */
 function findStartIndex(graphemes: string[], matchIndex: number): number {
-  if (matchIndex <= MAX_LEADING_CONTEXT) return 0;
+  if (matchIndex <= MAX_UNCUT_MATCH_INDEX) return 0;
   const earliestIndex = matchIndex - MAX_LEADING_CONTEXT;
   return earliestIndex + graphemes.slice(earliestIndex, matchIndex).indexOf(' ') + 1;
 }

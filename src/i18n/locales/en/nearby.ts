@@ -22,7 +22,7 @@ export const nearby = {
   },
   availability: {
     permissionDenied: 'Nearby access is off, so Earshot can’t find anyone.',
-    wifiOff: 'Wi-Fi is off. Turn it on to find people; no network is needed.',
+    wifiOff: 'Wi-Fi is off, so Earshot can’t find anyone.',
     bluetoothOff: 'Bluetooth is off, so Earshot can’t find anyone.',
     locationOff: 'Location is off. Android needs it to find phones; Earshot never reads it.',
     playServicesMissing: 'Earshot needs Google Play services to find people. Install or update it.',

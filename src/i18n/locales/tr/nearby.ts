@@ -24,7 +24,7 @@ export const nearby: Translation<'nearby'> = {
   },
   availability: {
     permissionDenied: 'Yakındaki cihazlara erişim kapalı, Earshot kimseyi bulamıyor.',
-    wifiOff: 'Wi-Fi kapalı. Kişileri bulmak için aç; bir ağa bağlanman gerekmez.',
+    wifiOff: 'Wi-Fi kapalı, Earshot kimseyi bulamıyor.',
     bluetoothOff: 'Bluetooth kapalı, Earshot kimseyi bulamıyor.',
     locationOff: 'Konum kapalı. Android, telefonları bulmak için konumu ister; Earshot onu asla okumaz.',
     playServicesMissing: 'Kişileri bulmak için Google Play Hizmetleri gerekiyor. Yükle ya da güncelle.',

@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const onboarding: Translation<'onboarding'> = {
-  title: 'Yakınındakilerle sohbet et',
+  title: 'Yakındaki kişilerle sohbet et',
   introduction: {
     ios: 'Telefondan telefona, doğrudan Wi-Fi ile.\nİnternet, hesap ya da numara gerekmez.',
     android: 'Telefondan telefona, Wi-Fi ve Bluetooth ile.\nİnternet, hesap ya da numara gerekmez.',
