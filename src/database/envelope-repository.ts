@@ -19,11 +19,24 @@ export function insertReceivedEnvelope(database: Database, envelopeId: string): 
   database.runSync('INSERT OR IGNORE INTO received_envelopes (id) VALUES (?)', [envelopeId]);
 }
 
+/** Includes the attachment, which a deferred envelope stores although no chat shows it. */
+export function countDeferredBytes(envelope: ChatEnvelope): number {
+  const attachmentBytes = 'attachment' in envelope.body ? envelope.body.attachment.sizeBytes : 0;
+  return countUtf8Bytes(JSON.stringify(envelope)) + attachmentBytes;
+}
+
 export function insertDeferredEnvelope(database: Database, envelope: ChatEnvelope): void {
   const json = JSON.stringify(envelope);
   database.runSync(
     'INSERT INTO deferred_envelopes (id, chatId, senderId, messageId, byteLength, envelope) VALUES (?, ?, ?, ?, ?, ?)',
-    [envelope.id, envelope.chatId, envelope.from, getTargetMessageId(envelope), countUtf8Bytes(json), json],
+    [
+      envelope.id,
+      envelope.chatId,
+      envelope.from,
+      getTargetMessageId(envelope),
+      countDeferredBytes(envelope),
+      json,
+    ],
   );
 }
 

@@ -1,3 +1,5 @@
+import { createGroupId } from '@/protocol/ids';
+import { MAX_DEFERRED_BYTES } from '@/protocol/limits';
 import { ATTACHMENT_DIRECTORY } from '@/services/attachments/attachment-files';
 
 import {
@@ -8,6 +10,7 @@ import {
   sendTestFile,
 } from '../helpers/attachments';
 import type { TestPhone } from '../helpers/device-network';
+import { createScriptedPair } from '../helpers/scripted-peer';
 import { getStatus } from '../helpers/test-network';
 import { createConnectedGroup, createGroupWithUnannouncedMember } from './group-network';
 
@@ -64,6 +67,18 @@ test('completes a transfer that began while its message was deferred', async () 
   await network.waitUntil(() => getStatus(jonas, messageId) === 'delivered');
 
   expect(hashAttachment(mert, messageId)).toBe(hashAttachment(jonas, messageId));
+});
+
+test('counts the size of a deferred attachment towards MAX_DEFERRED_BYTES', async () => {
+  const { phone, peer } = await createScriptedPair();
+  const attachment = { fileName: 'map.pdf', mime: 'application/pdf', sizeBytes: MAX_DEFERRED_BYTES / 2 };
+  const chatId = createGroupId(phone.device.random);
+  const fields = { chatId, groupRevision: 1, type: 'msg', body: { kind: 'file', attachment } };
+  await peer.sendEnvelope(phone, fields);
+
+  const excessId = await peer.sendEnvelope(phone, fields);
+
+  expect(peer.listAcknowledgedIds('rejected')).toEqual([excessId]);
 });
 
 test('removes a partial file whose sender left and deleted the chat', async () => {

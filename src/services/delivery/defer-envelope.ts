@@ -1,4 +1,5 @@
 import {
+  countDeferredBytes,
   deleteDeferredEnvelope,
   getDeferredEnvelope,
   getDeferredUsage,
@@ -7,7 +8,6 @@ import {
 } from '@/database/envelope-repository';
 import type { ChatEnvelope } from '@/protocol/envelope';
 import { MAX_DEFERRED_BYTES, MAX_DEFERRED_ENVELOPES } from '@/protocol/limits';
-import { countUtf8Bytes } from '@/utils/text';
 
 import { getEnvelopeFile } from '../attachments/attachment-files';
 import type { Transaction } from '../commit-changes';
@@ -26,7 +26,7 @@ export function deferEnvelope(transaction: Transaction, envelope: ChatEnvelope):
   if (getDeferredEnvelope(database, envelope.id)) return true;
 
   const usage = getDeferredUsage(database, envelope.from);
-  const byteCount = usage.byteCount + countUtf8Bytes(JSON.stringify(envelope));
+  const byteCount = usage.byteCount + countDeferredBytes(envelope);
   if (usage.envelopeCount >= MAX_DEFERRED_ENVELOPES || byteCount > MAX_DEFERRED_BYTES) return false;
 
   if (envelope.type === 'delete') {
