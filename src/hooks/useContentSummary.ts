@@ -4,7 +4,7 @@ import type { ContentSummary } from '@/database/backup-export';
 
 import { useServices } from './useServices';
 
-/** Null while it loads. It scans every message, so it is read once for a screen and not after each change. */
+/** Null while it loads. It scans every message, so a new message does not refresh it. */
 export function useContentSummary(): ContentSummary | null {
   const { backup } = useServices();
   return (

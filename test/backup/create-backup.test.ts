@@ -4,15 +4,8 @@ import { TIME_SLICE_MS } from '@/services/backup/backup-operation';
 
 import { createTestBytes, getAttachment, listCacheFiles, sendTestFile } from '../helpers/attachments';
 import { createConnectedPair, createDeliveredMessage, listMessageTexts } from '../helpers/test-network';
-import {
-  createBackupBytes,
-  dumpData,
-  matchBackupError,
-  PROTECTION,
-  readJsonEntry,
-  readZip,
-  restoreBytes,
-} from './backup-helpers';
+import { createBackupBytes, dumpData, matchBackupError, PROTECTION, restoreBytes } from './backup-helpers';
+import { readJsonEntry, readZip } from './zip-helpers';
 
 test('records the schema version and the app version', async () => {
   const { sender } = await createConnectedPair();

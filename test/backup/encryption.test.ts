@@ -11,10 +11,10 @@ import {
   matchBackupError,
   openBytes,
   PROTECTION,
-  readZip,
   restoreBytes,
   stageBytes,
 } from './backup-helpers';
+import { readZip } from './zip-helpers';
 
 const FILE_BYTES = createTestBytes(3 * ENCRYPTED_SEGMENT_BYTES);
 

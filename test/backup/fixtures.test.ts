@@ -6,7 +6,8 @@ import { SECURE_KEYS } from '@/services/storage-keys';
 import { readFixture } from '../fixtures/read-fixture';
 import type { TestPhone } from '../helpers/device-network';
 import { createTestNetwork, listMessages } from '../helpers/test-network';
-import { PROTECTION, readJsonEntry, readZip, restoreBytes } from './backup-helpers';
+import { PROTECTION, restoreBytes } from './backup-helpers';
+import { readJsonEntry, readZip } from './zip-helpers';
 
 const EXPECTED_CHATS = {
   Elif: {

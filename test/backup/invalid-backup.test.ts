@@ -4,17 +4,15 @@ import { FORMAT_VERSION, INDEX_PATH, MANIFEST_PATH } from '@/services/backup/bac
 import { readFixture } from '../fixtures/read-fixture';
 import { createTestBytes, sendTestFile } from '../helpers/attachments';
 import { createConnectedPair } from '../helpers/test-network';
+import { dumpData, matchBackupError, stageBytes } from './backup-helpers';
 import {
-  dumpData,
-  matchBackupError,
   readJsonEntry,
   readZip,
   rebuildBackup,
-  stageBytes,
   writeJsonEntry,
   writeZip,
   type ZipEntries,
-} from './backup-helpers';
+} from './zip-helpers';
 
 const BACKUP = readFixture('version-1.zip');
 const MESSAGES_PATH = 'database/messages/00001.json';

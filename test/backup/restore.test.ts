@@ -21,12 +21,11 @@ import {
   dumpData,
   matchBackupError,
   openBytes,
-  readZip,
   restoreBytes,
   restoreOnNewPhone,
   stageBytes,
-  writeZip,
 } from './backup-helpers';
+import { readZip, writeZip } from './zip-helpers';
 
 /** Returns a phone with rows in every table, and a second phone with another identity. */
 async function createFixturePhones() {

@@ -63,12 +63,12 @@ async function completeRestore(adapters: PlatformAdapters, keys: RestoredKeys): 
     databaseStorage.deleteDatabase(DATABASE_NAME);
     await databaseStorage.renameDatabase(STAGED_DATABASE_NAME, DATABASE_NAME);
   }
-  clearCache(adapters);
   await secureStorage.setItem(SECURE_KEYS.privateKey, keys.privateKey);
   await secureStorage.setItem(SECURE_KEYS.passphraseHint, keys.passphraseHint);
   await saveSettings(adapters, keys.settings);
 }
 
+/** Deletes the backup files, picker copies and recordings that an earlier run left behind. */
 function clearCache({ fileSystem, system }: PlatformAdapters): void {
   for (const uri of fileSystem.listDirectory(fileSystem.cacheDirectoryUri)) {
     if (uri.startsWith(fileSystem.cacheDirectoryUri + BUNDLED_ASSET_PREFIX)) continue;
@@ -88,14 +88,13 @@ async function completeDeletion(adapters: PlatformAdapters): Promise<void> {
   // Files are first, because removing a key can need free space.
   fileSystem.deleteDirectory(fileSystem.dataDirectoryUri + ATTACHMENT_DIRECTORY);
   fileSystem.deleteDirectory(getStagedUri(adapters, ''));
-  clearCache(adapters);
   await clearStoredKeys(adapters);
 }
 
 /** Runs at startup, before the database is opened. */
 export async function completeStagedChanges(adapters: PlatformAdapters): Promise<void> {
-  const { databaseStorage, fileSystem, secureStorage } = adapters;
-  fileSystem.deleteDirectory(getBackupDirectoryUri(adapters));
+  const { databaseStorage, secureStorage } = adapters;
+  clearCache(adapters);
   if (databaseStorage.hasDatabase(DATABASE_NAME) || databaseStorage.hasDatabase(STAGED_DATABASE_NAME)) {
     const marker = await secureStorage.getItem(SECURE_KEYS.restoreMarker);
     if (marker !== null) await completeRestore(adapters, JSON.parse(marker) as RestoredKeys);
