@@ -17,6 +17,13 @@ export const databaseStorage: DatabaseStorage = {
     return openDatabaseSync(name, { useNewConnection: true }, DATA_DIRECTORY_URI);
   },
 
+  openSnapshot(name: string): Database {
+    const snapshot = databaseStorage.openDatabase(name);
+    // In WAL mode a read transaction blocks no writer. It starts at its first read, not at BEGIN.
+    snapshot.execSync('BEGIN; SELECT count(*) FROM sqlite_schema');
+    return snapshot;
+  },
+
   hasDatabase(name: string): boolean {
     return new File(DATA_DIRECTORY_URI + name).exists;
   },

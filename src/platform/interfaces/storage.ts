@@ -15,6 +15,8 @@ export interface Database {
 export interface DatabaseStorage {
   /** Creates the database when it does not exist. */
   openDatabase(name: string): Database;
+  /** Opens a second connection for reading. Until it is closed, it sees no write made after this call. */
+  openSnapshot(name: string): Database;
   hasDatabase(name: string): boolean;
   /** No database may exist at `targetName`. */
   renameDatabase(sourceName: string, targetName: string): Promise<void>;
