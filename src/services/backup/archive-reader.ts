@@ -22,7 +22,9 @@ async function listFileEntries(
   source: ByteSource,
   operation: BackupOperation,
 ): Promise<Map<string, FileEntry>> {
-  const zipReader = new ZipReader(new ZipSource(source), { ...ZIP_OPTIONS, checkSignature: true });
+  // CRC-32 in JavaScript takes most of the time of a restore, and adds nothing to AES-GCM.
+  const checkSignature = !source.isAuthenticated;
+  const zipReader = new ZipReader(new ZipSource(source), { ...ZIP_OPTIONS, checkSignature });
   const entriesByPath = new Map<string, FileEntry>();
   for await (const entry of zipReader.getEntriesGenerator()) {
     // Windows PowerShell separates directories with backslashes.

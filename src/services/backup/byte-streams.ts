@@ -3,6 +3,8 @@ import { AppError } from '@/utils/app-error';
 
 export interface ByteSource {
   size: number;
+  /** True when `readBytes` itself rejects altered bytes. */
+  isAuthenticated?: boolean;
   /** Returns fewer than `length` bytes at the end of the source. */
   readBytes(offset: number, length: number): Promise<Uint8Array>;
 }

@@ -138,5 +138,5 @@ export async function openEncrypted(
 
   // Authenticating the last segment proves that `size` is the original size.
   await readSegment(segmentCount - 1);
-  return { size, readBytes };
+  return { size, readBytes, isAuthenticated: true };
 }
