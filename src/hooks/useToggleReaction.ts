@@ -1,3 +1,5 @@
+import { getOwnEmoji } from '@/utils/reactions';
+
 import { useAction } from './useAction';
 import { useServices } from './useServices';
 
@@ -6,7 +8,7 @@ export function useToggleReaction(messageId: string): (emoji: string) => void {
   const { history, messages } = useServices();
   return useAction((emoji: string) => {
     // The rendered message may not yet include the previous tap.
-    const ownReaction = history.getMessage(messageId)?.reactions.find(({ user }) => user.isSelf);
-    messages.setReaction(messageId, ownReaction?.emoji === emoji ? null : emoji);
+    const ownEmoji = getOwnEmoji(history.getMessage(messageId)?.reactions ?? []);
+    messages.setReaction(messageId, ownEmoji === emoji ? null : emoji);
   }).mutate;
 }

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -35,11 +35,14 @@ interface ActionListProps {
 /** Fills its parent, and scrolls when that is shorter than the rows. */
 export function ActionList({ actions, onSelect, onContentHeightChange }: ActionListProps): ReactElement {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
   return (
-    <View style={styles.list}>
+    <View role="dialog" aria-label={t('actions.menu.title')} style={styles.list}>
       <ScrollView
+        ref={scrollViewRef}
         persistentScrollbar
         alwaysBounceVertical={false}
+        onLayout={() => scrollViewRef.current?.flashScrollIndicators()}
         onContentSizeChange={(_width, height) => onContentHeightChange(height)}
       >
         {actions.map((action, index) => (

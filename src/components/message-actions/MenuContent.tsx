@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { type LayoutRectangle, View } from 'react-native';
+import type { LayoutRectangle } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -8,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { QUICK_REACTION_BAR_SIZE, QuickReactionBar } from '@/components/reactions/QuickReactionBar';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { getOwnEmoji } from '@/utils/reactions';
 
 import { ActionList } from './ActionList';
 import { LiftedBubble } from './LiftedBubble';
@@ -38,7 +38,6 @@ export function MenuContent({
   onReact,
   onOpenEmojiPicker,
 }: MenuContentProps): ReactElement {
-  const { t } = useTranslation();
   const { chat, message } = state;
   const [bubbleHeight, setBubbleHeight] = useState(target.frame.height);
   // An estimate until the rows are measured.
@@ -59,7 +58,7 @@ export function MenuContent({
   });
 
   return (
-    <View role="dialog" aria-label={t('actions.menu.title')} style={styles.container}>
+    <>
       <LiftedBubble
         chat={chat}
         message={message}
@@ -73,7 +72,7 @@ export function MenuContent({
       {canReact && (
         <MenuPanel frame={layout.reactionBar} transformOrigin={`${alignment} bottom`} progress={progress}>
           <QuickReactionBar
-            selectedEmoji={message.reactions.find(({ user }) => user.isSelf)?.emoji}
+            selectedEmoji={getOwnEmoji(message.reactions)}
             onSelect={onReact}
             onOpenPicker={onOpenEmojiPicker}
           />
@@ -82,7 +81,7 @@ export function MenuContent({
       <MenuPanel frame={layout.actionList} transformOrigin={`${alignment} top`} progress={progress}>
         <ActionList actions={actions} onSelect={onAction} onContentHeightChange={setListHeight} />
       </MenuPanel>
-    </View>
+    </>
   );
 }
 
@@ -111,6 +110,5 @@ function MenuPanel({
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   panel: { position: 'absolute' },
 });

@@ -8,6 +8,7 @@ import { useReceipts } from '@/hooks/useReceipts';
 import { useToggleReaction } from '@/hooks/useToggleReaction';
 import type { Chat } from '@/types/chat';
 import type { Message } from '@/types/message';
+import { getOwnEmoji } from '@/utils/reactions';
 
 import { DeleteMessageSheet } from './DeleteMessageSheet';
 import type { MenuTarget } from './menu-target';
@@ -127,7 +128,12 @@ function MenuOverlays({
           />
         )}
       </Overlay>
-      <EmojiPicker visible={sheet === 'emojiPicker'} onSelect={selectReaction} onClose={closeSheet} />
+      <EmojiPicker
+        visible={sheet === 'emojiPicker'}
+        selectedEmoji={getOwnEmoji(state.message.reactions)}
+        onSelect={selectReaction}
+        onClose={closeSheet}
+      />
       {DELETION_ACTIONS.map((action) => (
         <DeleteMessageSheet
           key={action}

@@ -5,7 +5,7 @@ const WINDOW_MARGIN = 8;
 /** A bubble that does not fit at this scale is cut at its bottom edge. */
 const MIN_BUBBLE_SCALE = 0.6;
 /** The action list scrolls before it takes this height from the bubble. */
-const MIN_BUBBLE_HEIGHT = 120;
+const MIN_BUBBLE_HEIGHT = 64;
 
 type Size = Pick<LayoutRectangle, 'width' | 'height'>;
 

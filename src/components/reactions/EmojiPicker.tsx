@@ -1,52 +1,133 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
-import { EmojiKeyboard } from 'rn-emoji-keyboard';
+import { StyleSheet } from 'react-native-unistyles';
+// Only the data: the library's keyboard has unlabelled 28-point tabs, and its emojis overlap with large text.
+import { emojisByCategory } from 'rn-emoji-keyboard';
 
-import { Sheet } from '@/components/ui/Sheet';
+import { AppPressable } from '@/components/ui/AppPressable';
+import { AppText } from '@/components/ui/AppText';
+import { Overlay } from '@/components/ui/Overlay';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SheetPanel } from '@/components/ui/SheetPanel';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { joinLabel } from '@/utils/join-label';
 
-const WINDOW_HEIGHT_FRACTION = 0.6;
+import { Emoji } from './Emoji';
+import { EmojiButton } from './EmojiButton';
+import { type EmojiCategory, EmojiCategoryTabs } from './EmojiCategoryTabs';
+import { applySkinTone, getNextSkinTone, searchEmojis } from './emojis';
 
-interface EmojiPickerProps {
-  visible: boolean;
+const WINDOW_HEIGHT_FRACTION = 0.58;
+const MIN_COLUMN_WIDTH = 46;
+const CONTENT_CONTAINER_STYLE = { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm };
+
+interface EmojiBrowserProps {
+  selectedEmoji: string | undefined;
   onSelect: (emoji: string) => void;
+}
+
+interface EmojiPickerProps extends EmojiBrowserProps {
+  visible: boolean;
   onClose: () => void;
 }
 
-export function EmojiPicker({ visible, onSelect, onClose }: EmojiPickerProps): ReactElement {
+export function EmojiPicker({ visible, onClose, ...browserProps }: EmojiPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useUnistyles().theme;
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
-
   return (
-    <Sheet hideTitle edgeToEdge visible={visible} title={t('actions.emojiPicker.title')} onClose={onClose}>
-      <View style={{ height }}>
-        <EmojiKeyboard
-          disableSafeArea
-          enableSearchBar
-          categoryPosition="bottom"
-          translation={t('actions.emojiPicker.categories', { returnObjects: true })}
-          theme={{
-            container: colors.surface,
-            header: colors.textMuted,
-            skinTonesContainer: colors.surfaceMuted,
-            category: {
-              icon: colors.textMuted,
-              iconActive: colors.primary,
-              container: colors.surface,
-              containerActive: colors.primaryTint,
-            },
-            search: {
-              background: colors.surfaceMuted,
-              text: colors.text,
-              placeholder: colors.textMuted,
-              icon: colors.textMuted,
-            },
-          }}
-          onEmojiSelected={({ emoji }) => onSelect(emoji)}
-        />
-      </View>
-    </Sheet>
+    <Overlay visible={visible} onClose={onClose}>
+      {(progress) => (
+        <SheetPanel
+          label={t('actions.emojiPicker.title')}
+          listHeight={height}
+          progress={progress}
+          onClose={onClose}
+        >
+          <EmojiBrowser {...browserProps} />
+        </SheetPanel>
+      )}
+    </Overlay>
   );
 }
+
+function EmojiBrowser({ selectedEmoji, onSelect }: EmojiBrowserProps): ReactElement {
+  const { t } = useTranslation();
+  const columnCount = Math.floor((useWindowDimensions().width - 2 * spacing.sm) / MIN_COLUMN_WIDTH);
+  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState<EmojiCategory>('smileys_emotion');
+  const [skinTone, setSkinTone] = useState('');
+
+  const isSearching = query.trim() !== '';
+  const entries = emojisByCategory.flatMap(({ title, data }) =>
+    isSearching || title === category ? data : [],
+  );
+  const emojis = searchEmojis(entries, query).map((entry) => applySkinTone(entry, skinTone));
+  const skinToneSample = `✋${skinTone}`;
+
+  return (
+    <>
+      <View style={styles.toolbar}>
+        <SearchField value={query} style={styles.search} onChangeText={setQuery} />
+        <AppPressable
+          role="button"
+          label={joinLabel(t('actions.emojiPicker.skinTone'), skinToneSample)}
+          style={styles.skinTone}
+          onPress={() => setSkinTone(getNextSkinTone)}
+        >
+          <Emoji emoji={skinToneSample} size={22} />
+        </AppPressable>
+      </View>
+      <FlashList
+        // A new key returns to the top.
+        key={`${category}:${query}`}
+        data={emojis}
+        numColumns={columnCount}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CONTENT_CONTAINER_STYLE}
+        ListHeaderComponent={
+          isSearching ? (
+            <View style={styles.resultsSpace} />
+          ) : (
+            <SectionHeading title={t(`actions.emojiPicker.categories.${category}`)} />
+          )
+        }
+        ListEmptyComponent={
+          <AppText centered color="textMuted" style={styles.noResults}>
+            {t('actions.emojiPicker.noResults')}
+          </AppText>
+        }
+        renderItem={({ item: emoji }) => (
+          <View style={styles.cell}>
+            <EmojiButton emoji={emoji} isSelected={emoji === selectedEmoji} onSelect={onSelect} />
+          </View>
+        )}
+      />
+      {!isSearching && <EmojiCategoryTabs selectedCategory={category} onSelect={setCategory} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.lg,
+  },
+  search: { flex: 1 },
+  skinTone: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.surfaceMuted,
+  },
+  resultsSpace: { height: theme.spacing.md },
+  noResults: { margin: theme.spacing.xxl },
+  cell: { alignItems: 'center', paddingVertical: theme.spacing.xxs },
+}));

@@ -13,8 +13,8 @@ import type { Chat } from '@/types/chat';
 import type { Message } from '@/types/message';
 import { isChatWritable } from '@/utils/chat-status';
 import { joinLabel } from '@/utils/join-label';
+import { groupReactions, type ReactionGroup } from '@/utils/reactions';
 
-import { groupReactions, type ReactionGroup } from './reaction-groups';
 import { ReactionRow } from './ReactionRow';
 
 const MAX_EMOJI_CHIPS = 4;

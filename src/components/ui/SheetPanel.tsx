@@ -25,18 +25,26 @@ interface SheetPanelProps {
   label: string;
   progress: SharedValue<number>;
   onClose: () => void;
+  /** For content that scrolls by itself: it gets this height, or less above the keyboard. */
+  listHeight?: number;
   children: ReactNode;
 }
 
 /** The moving surface of a `Sheet`: it follows a drag, rises above the keyboard and scrolls when it is full. */
-export function SheetPanel({ label, progress, onClose, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({
+  label,
+  progress,
+  onClose,
+  listHeight,
+  children,
+}: SheetPanelProps): ReactElement {
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = Math.round(contentHeight) > Math.round(viewportHeight);
+  const isScrollable = listHeight !== undefined || Math.round(contentHeight) > Math.round(viewportHeight);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
@@ -70,14 +78,18 @@ export function SheetPanel({ label, progress, onClose, children }: SheetPanelPro
           onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
         >
           <View style={styles.handle} />
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
-          >
-            {children}
-          </ScrollView>
+          {listHeight === undefined ? (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={{ height: listHeight, flexShrink: 1 }}>{children}</View>
+          )}
           <Animated.View style={bottomSpaceStyle} />
         </Animated.View>
       </GestureDetector>

@@ -17,11 +17,11 @@ export const actions = {
   deletion: {
     deleteForMe: {
       title: 'Delete for me?',
-      text: 'This message is removed from this phone only. You can’t undo this.',
+      text: 'This message is removed from this phone only.',
     },
     deleteForEveryone: {
       title: 'Delete for everyone?',
-      text: 'Everyone will see “Message deleted” in its place once they’re connected to you. You can’t undo this.',
+      text: 'Everyone will see “Message deleted” in its place once they’re connected to you.',
     },
     cancelsSending: 'It hasn’t reached {{names}} yet. Deleting it cancels sending.',
   },
@@ -35,6 +35,7 @@ export const actions = {
   emojiPicker: {
     title: 'Choose a reaction',
     noResults: 'No emoji found. Try another word.',
+    skinTone: 'Change the skin tone',
     categories: {
       smileys_emotion: 'Smileys',
       people_body: 'People',
@@ -45,8 +46,6 @@ export const actions = {
       objects: 'Objects',
       symbols: 'Symbols',
       flags: 'Flags',
-      recently_used: 'Recently used',
-      search: 'Search',
     },
   },
   forward: {

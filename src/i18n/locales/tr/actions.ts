@@ -22,11 +22,11 @@ export const actions: Translation<'actions'> = {
   deletion: {
     deleteForMe: {
       title: 'Senden silinsin mi?',
-      text: 'Bu mesaj yalnızca bu telefondan silinir. Bunu geri alamazsın.',
+      text: 'Bu mesaj yalnızca bu telefondan silinir.',
     },
     deleteForEveryone: {
       title: 'Herkesten silinsin mi?',
-      text: 'Herkes, sana bağlandığında bunun yerinde “Mesaj silindi” görür. Bunu geri alamazsın.',
+      text: 'Herkes, sana bağlandığında bunun yerinde “Mesaj silindi” görür.',
     },
     cancelsSending: '{{names}} bu mesajı henüz almadı. Silersen gönderim iptal edilir.',
   },
@@ -40,6 +40,7 @@ export const actions: Translation<'actions'> = {
   emojiPicker: {
     title: 'Bir tepki seç',
     noResults: 'Emoji bulunamadı. İngilizce bir sözcükle aramayı dene.',
+    skinTone: 'Ten rengini değiştir',
     categories: {
       smileys_emotion: 'Yüz ifadeleri',
       people_body: 'İnsanlar',
@@ -50,8 +51,6 @@ export const actions: Translation<'actions'> = {
       objects: 'Nesneler',
       symbols: 'Semboller',
       flags: 'Bayraklar',
-      recently_used: 'Son kullanılanlar',
-      search: 'İngilizce ara',
     },
   },
   forward: {

@@ -14,3 +14,7 @@ export function groupReactions(reactions: Reaction[]): ReactionGroup[] {
     (first, second) => second.users.length - first.users.length,
   );
 }
+
+export function getOwnEmoji(reactions: Reaction[]): string | undefined {
+  return reactions.find(({ user }) => user.isSelf)?.emoji;
+}
