@@ -48,6 +48,7 @@ export function useAutoScroll<Row>(
     // Distance alone cannot disable it, because a new message also moves the bottom away.
     if (distanceFromBottom <= BOTTOM_TOLERANCE) isEnabled.current = !hasNewer;
     else if (distanceFromTop < previousDistanceFromTop.current) isEnabled.current = false;
+    // An offset beyond the end is clamped, so that the return from it does not count as a move up.
     previousDistanceFromTop.current = distanceFromTop + Math.min(distanceFromBottom, 0);
   }
 

@@ -23,6 +23,15 @@ interface MessageJump {
   jumpToMessage: (messageId: string | null) => void;
 }
 
+function scrollToRow<Row>(list: FlashListRef<Row>, index: number, animated: boolean): void {
+  const layout = list.getLayout(index);
+  if (!layout) return;
+  const { height } = list.getWindowSize();
+  const spaceAboveRows = Math.max(height - list.getChildContainerDimensions().height, 0);
+  const spaceAboveTarget = Math.max(height - layout.height, 0) * TARGET_VIEW_POSITION;
+  list.scrollToOffset({ offset: spaceAboveRows + layout.y - spaceAboveTarget, animated });
+}
+
 export function useMessageJump<Row extends { message: Message }>(
   listRef: RefObject<FlashListRef<Row> | null>,
   rows: Row[],
@@ -45,13 +54,21 @@ export function useMessageJump<Row extends { message: Message }>(
   });
 
   const runJump = useEffectEvent(async ({ messageId, animated }: Jump) => {
-    // For the last row, a position at the top is clamped to the end of the list.
-    const viewPosition = messageId === null ? 0 : TARGET_VIEW_POSITION;
-    await listRef.current?.scrollToIndex({ index: findRowIndex(messageId), viewPosition, animated });
+    const list = listRef.current;
+    if (!list) return;
+    const index = findRowIndex(messageId);
+    await list.scrollToIndex({
+      index,
+      viewPosition: messageId === null ? 1 : TARGET_VIEW_POSITION,
+      animated,
+    });
+
+    // `scrollToIndex` goes no further than the last row, which leaves out the footer and the keyboard inset.
     if (messageId === null) {
       autoScroll.setEnabled(true);
-      // `scrollToIndex` stops short by the bottom padding and the keyboard inset.
-      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: !isMotionReduced });
+      list.getNativeScrollRef()?.scrollToEnd({ animated: !isMotionReduced });
+    } else {
+      scrollToRow(list, index, !isMotionReduced);
     }
   });
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useMemo, useState } from 'react';
 
@@ -39,11 +40,15 @@ export function useMessageList(
   chat: Chat,
   anchorMessageId: string | undefined,
 ): MessageListState {
+  const navigation = useNavigation();
   const { history } = useServices();
-  const [divider, setDivider] = useState((): UnreadDivider | null => {
+
+  function findUnreadDivider(): UnreadDivider | null {
     const messageId = history.getFirstUnreadMessageId(chat.id);
     return messageId === null ? null : { messageId, unreadCount: chat.unreadCount };
-  });
+  }
+
+  const [divider, setDivider] = useState(findUnreadDivider);
   const initialMessageId = anchorMessageId ?? divider?.messageId ?? null;
   const messageWindow = useMessageWindow(chat.id, initialMessageId);
   const { page } = messageWindow;
@@ -82,6 +87,15 @@ export function useMessageList(
     if (viewport && !isJumping) autoScroll.trackViewport(viewport);
     scheduleViewportCheck();
   }
+
+  // Auto-scroll continues under another screen, so it may have passed messages that the user has not seen.
+  const returnToUnread = useStableCallback(() => {
+    const nextDivider = autoScroll.isEnabled() ? findUnreadDivider() : null;
+    if (!nextDivider) return;
+    setDivider(nextDivider);
+    jumpToMessage(nextDivider.messageId);
+  });
+  useEffect(() => navigation.addListener('focus', returnToUnread), [navigation, returnToUnread]);
 
   useOwnMessageEvent(chat.id, () => {
     setDivider(null);

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ChatFooter } from '@/components/chat/ChatFooter';
@@ -13,24 +12,18 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useChat } from '@/hooks/useChat';
 import type { ComposerCommands } from '@/hooks/useComposer';
-import { useServices } from '@/hooks/useServices';
+import { useReportOpenChat } from '@/hooks/useReportOpenChat';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Message } from '@/types/message';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const { chatId, anchorMessageId } = route.params;
-  const { connections } = useServices();
   const chat = useChat(chatId);
   const listRef = useRef<MessageListCommands>(null);
   const composerRef = useRef<ComposerCommands>(null);
   const [menuTarget, setMenuTarget] = useState<MenuTarget | null>(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      connections.setOpenChat(chatId);
-      return () => connections.setOpenChat(null);
-    }, [connections, chatId]),
-  );
+  useReportOpenChat(chatId);
 
   if (!chat) {
     return (

@@ -41,7 +41,13 @@ export function JumpButton({ unreadCount, onPress }: JumpButtonProps): ReactElem
 
 const styles = StyleSheet.create((theme) => ({
   button: { alignItems: 'center' },
-  badge: { zIndex: 1, marginBottom: -10 },
+  badge: {
+    zIndex: 1,
+    marginBottom: -10,
+    padding: theme.spacing.xxs,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.surface,
+  },
   circle: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -20,6 +20,7 @@ import type { BubbleCallbacks } from './PressableBubble';
 import { QueueBanner } from './QueueBanner';
 import { HIGHLIGHT_DURATION_MS } from './RowHighlight';
 
+const DRAW_DISTANCE = 250;
 const CONTENT_POSITION = { startRenderingFromBottom: true };
 const CONTENT_STYLE = { flexGrow: 1, paddingBottom: spacing.sm };
 const EMPTY_STYLE = { flexGrow: 1, paddingHorizontal: spacing.lg };
@@ -97,6 +98,7 @@ export function MessageList({
             callbacks={callbacks}
           />
         )}
+        drawDistance={DRAW_DISTANCE}
         renderScrollComponent={ChatScrollView}
         maintainVisibleContentPosition={CONTENT_POSITION}
         contentContainerStyle={CONTENT_STYLE}

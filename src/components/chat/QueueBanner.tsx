@@ -46,6 +46,7 @@ function GroupQueueBanner({ chat }: { chat: Chat }): ReactElement | null {
   const waitingIds = useNearby(
     useShallow(({ peers }) => queuedIds.filter((installId) => peers[installId]?.status !== 'connected')),
   );
+  const areAllInRange = useNearby(({ peers }) => waitingIds.every((installId) => installId in peers));
   const names = members
     .filter((member) => waitingIds.includes(member.installId))
     .map((member) => member.displayName);
@@ -59,7 +60,10 @@ function GroupQueueBanner({ chat }: { chat: Chat }): ReactElement | null {
   return (
     <QueuedCountBanner
       count={count}
-      text={t('chat.queue.group', { count, names: formatList(listedNames) })}
+      text={t(areAllInRange ? 'chat.queue.inRange' : 'chat.queue.group', {
+        count,
+        names: formatList(listedNames),
+      })}
     />
   );
 }

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 
-export const HIGHLIGHT_DURATION_MS = 2_000;
+export const HIGHLIGHT_DURATION_MS = 2_500;
 const FADE_DURATION_MS = 600;
 
 /** Marks the row to which the list has jumped, then fades. */
