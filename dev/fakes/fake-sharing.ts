@@ -8,7 +8,7 @@ export interface ExternalFile {
   bytes: Uint8Array;
 }
 
-export function exportFile(fileSystem: FakeFileSystem, uri: string, mime: string): ExternalFile {
+export function exportFile(fileSystem: FakeFileSystem, uri: string, mime: string | null): ExternalFile {
   const name = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
   return { name, mime, bytes: fileSystem.readFile(uri) };
 }
@@ -25,9 +25,9 @@ export class FakeSharing implements Sharing {
     this.sharedFiles.push(exportFile(this.fileSystem, uri, mime));
   }
 
-  async saveFileToDirectory(uri: string, mime: string): Promise<boolean> {
+  async saveFileToDirectory(uri: string): Promise<boolean> {
     if (this.cancelsSave) return false;
-    const file = exportFile(this.fileSystem, uri, mime);
+    const file = exportFile(this.fileSystem, uri, null);
     if (this.savedFiles.some(({ name }) => name === file.name)) {
       throw new Error(`The directory already contains a file named "${file.name}"`);
     }

@@ -62,7 +62,7 @@ function createFrameNearbyModule(host: DeviceHost): NearbyTransportModule {
 }
 
 function createDownloadSharing({ fileSystem }: FakeDevice, host: DeviceHost): Sharing {
-  const shareFile: Sharing['shareFile'] = async (uri, mime) =>
+  const shareFile = async (uri: string, mime: string | null): Promise<void> =>
     host.downloadFile(exportFile(fileSystem, uri, mime));
-  return { shareFile, saveFileToDirectory: (uri, mime) => shareFile(uri, mime).then(() => true) };
+  return { shareFile, saveFileToDirectory: (uri) => shareFile(uri, null).then(() => true) };
 }

@@ -71,6 +71,9 @@ export interface Audio {
 export interface Sharing {
   /** Opens the share sheet. Also resolves when the user cancels, so the outcome is unknown. */
   shareFile(uri: string, mime: string): Promise<void>;
-  /** Copies the file into a directory that the user picks. Resolves to false when the user cancels. */
-  saveFileToDirectory(uri: string, mime: string): Promise<boolean>;
+  /**
+   * Copies the file, under its own name, into a directory that the user picks. Resolves to false when the user
+   * cancels, and rejects when the directory already has a file of that name.
+   */
+  saveFileToDirectory(uri: string): Promise<boolean>;
 }

@@ -88,9 +88,9 @@ export class BackupService {
   }
 
   /** Resolves to false when the user cancels the directory picker. */
-  async saveBackup({ uri, mime, createdAt }: BackupFile): Promise<boolean> {
+  async saveBackup({ uri, createdAt }: BackupFile): Promise<boolean> {
     const { sharing, system } = this.context.adapters;
-    const isSaved = await sharing.saveFileToDirectory(uri, mime);
+    const isSaved = await sharing.saveFileToDirectory(uri);
     // The file is saved even if the date cannot be stored.
     if (isSaved) await this.settings.updateSettings({ lastBackupAt: createdAt }).catch(system.logError);
     return isSaved;
