@@ -1,1 +1,81 @@
-export const groups = {} as const;
+export const groups = {
+  memberCount_one: '{{count}} member',
+  memberCount_other: '{{count}} members',
+  admin: 'Admin',
+  picker: {
+    sections: { known: 'People you know', new: 'New people nearby' },
+    inviteNote: 'New people get an invite first, and are selected when they accept.',
+    choosePeople_one: 'Choose {{count}} person',
+    choosePeople_other: 'Choose up to {{count}} people',
+    selected: '{{selectedCount}} of {{capacity}} selected',
+    nobody: {
+      title: 'Nobody to add yet',
+      text: 'People near you appear here when they open Earshot.',
+      allAddedText:
+        'Everyone you know is in this group. New people appear here when they open Earshot near you.',
+    },
+    noResults: { title: 'Nobody found', text: 'Check the spelling or try another name.' },
+  },
+  form: {
+    name: 'Group name',
+    namePlaceholder: 'What’s the group called?',
+    nameRequired: 'Give the group a name',
+    description: 'Description',
+    descriptionPlaceholder: 'Optional',
+  },
+  create: {
+    title: 'New group',
+    next: 'Next',
+    detailsTitle: 'Name the group',
+    action: 'Create group',
+    note: 'You’ll be the admin. People who are out of range get the group when you’re next near them.',
+    unanswered: 'Still waiting for {{names}}. If you create the group now, you can add them later.',
+  },
+  edit: {
+    title: 'Edit group',
+    note: 'Members who are out of range see the change when you’re next near them.',
+  },
+  add: { title: 'Add people', action: 'Add', done: 'Added to the group' },
+  adminOnly: {
+    title: 'You can’t change this group',
+    text: 'Only the admin can edit a group or add people to it.',
+  },
+  info: {
+    addDescription: 'Add a description',
+    showAll: 'Show all members',
+    full: 'This group is full. Remove someone before you add more people.',
+    staleMembers: 'This list stopped updating when your membership ended.',
+    blockedNote: 'You and the people you blocked don’t get each other’s messages, even in this group.',
+    left: {
+      title: 'You left this group.',
+      text: 'Anyone out of range finds out when you’re next near them.',
+    },
+    removed: { title: 'You were removed from this group.', text: 'You can still read its earlier messages.' },
+    noAdmin: {
+      title: 'No admin right now.',
+      text: '{{name}} left before handing over. You can still chat, but nobody can change the group until their phone passes the role on.',
+    },
+  },
+  member: { message: 'Message {{name}}' },
+  remove: {
+    action: 'Remove from group',
+    title: 'Remove {{name}}?',
+    text: 'They keep the earlier messages, but can’t send or get new ones. Members who are out of range find out when you’re next near them.',
+    confirm: 'Remove',
+  },
+  leave: {
+    action: 'Leave group',
+    title: 'Leave this group?',
+    text: 'You keep the earlier messages, but can’t send or get new ones. Only the admin can add you back.',
+    lastMemberText: 'You’re the last member, so the group ends when you leave. You keep its messages.',
+    successorTitle: '{{name}} becomes the admin.',
+    successorText: 'The handover reaches each member when you’re next near them.',
+    confirm: 'Leave',
+  },
+  delete: {
+    action: 'Delete chat',
+    title: 'Delete this chat?',
+    text: 'The group and its messages, photos and files are deleted from this phone. Other people keep their copies.',
+    confirm: 'Delete',
+  },
+} as const;

@@ -1,0 +1,110 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AvailabilityBanner } from '@/components/nearby/AvailabilityBanner';
+import { NearbyHelpSheet } from '@/components/nearby/NearbyHelp';
+import { Button } from '@/components/ui/Button';
+import { CardListItem } from '@/components/ui/CardListItem';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Footnote } from '@/components/ui/Footnote';
+import { InviteRow } from '@/components/ui/InviteRow';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useContacts } from '@/hooks/useContacts';
+import { useNearby } from '@/hooks/useNearby';
+import { spacing } from '@/theme/tokens';
+
+import { buildPickerItems, type PickerItem } from './picker-items';
+import { PresenceRow } from './PresenceRow';
+import type { MemberSelection } from './useMemberSelection';
+
+const CONTENT_CONTAINER_STYLE = { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm };
+
+interface CandidateListProps {
+  selection: MemberSelection;
+  query: string;
+}
+
+export function CandidateList({ selection, query }: CandidateListProps): ReactElement {
+  const { t } = useTranslation();
+  const { memberIds, invitedIds, selectedContacts, toggleContact, invitePeer } = selection;
+  const contacts = useContacts();
+  const peersById = useNearby((state) => state.peers);
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const items = buildPickerItems({ contacts, peersById, memberIds, invitedIds, query });
+
+  function renderItem({ item }: { item: PickerItem }): ReactElement {
+    if (item.type === 'heading') return <SectionHeading title={t(`groups.picker.sections.${item.key}`)} />;
+    const { person, suffix } = item;
+    return (
+      <CardListItem isFirst={item.isFirst} isLast={item.isLast}>
+        {'status' in person ? (
+          <InviteRow peer={person} suffix={suffix} onInvite={() => invitePeer(person.installId)} />
+        ) : (
+          <PresenceRow
+            person={person}
+            suffix={suffix}
+            checked={selectedContacts.some(({ installId }) => installId === person.installId)}
+            onPress={() => toggleContact(person.installId)}
+          />
+        )}
+      </CardListItem>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={CONTENT_CONTAINER_STYLE}
+        ListHeaderComponent={<AvailabilityBanner style={styles.banner} />}
+        ListEmptyComponent={<NoCandidates hasQuery={query.trim() !== ''} hasMembers={memberIds.length > 0} />}
+        ListFooterComponent={
+          <>
+            {items.some((item) => item.key === 'new') && <Footnote text={t('groups.picker.inviteNote')} />}
+            <Button
+              small
+              variant="text"
+              title={t('nearby.help.title')}
+              style={styles.helpButton}
+              onPress={() => setIsHelpOpen(true)}
+            />
+          </>
+        }
+      />
+      <NearbyHelpSheet visible={isHelpOpen} onClose={() => setIsHelpOpen(false)} />
+    </>
+  );
+}
+
+function NoCandidates({ hasQuery, hasMembers }: { hasQuery: boolean; hasMembers: boolean }): ReactElement {
+  const { t } = useTranslation();
+  if (hasQuery) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t('groups.picker.noResults.title')}
+        text={t('groups.picker.noResults.text')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="people"
+      title={t('groups.picker.nobody.title')}
+      text={t(hasMembers ? 'groups.picker.nobody.allAddedText' : 'groups.picker.nobody.text')}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  banner: { marginTop: theme.spacing.sm },
+  helpButton: { marginTop: theme.spacing.xs },
+}));

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import type { ChatMember } from '@/types/chat';
+
+import { useDistinctName } from './useDistinctName';
+
+interface RemoveMemberSheetProps {
+  chatId: string;
+  /** Null hides the sheet. */
+  member: ChatMember | null;
+  onClose: () => void;
+}
+
+export function RemoveMemberSheet({ chatId, member, onClose }: RemoveMemberSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { groups } = useServices();
+  const name = useDistinctName(member);
+  const removeMember = useAction((memberId: string) => groups.removeMember(chatId, memberId), onClose);
+
+  return (
+    <ConfirmationSheet
+      destructive
+      visible={member !== null}
+      icon="person-remove"
+      title={t('groups.remove.title', { name })}
+      text={t('groups.remove.text')}
+      confirmTitle={t('groups.remove.confirm')}
+      onConfirm={() => member && removeMember.mutate(member.installId)}
+      onClose={onClose}
+    />
+  );
+}

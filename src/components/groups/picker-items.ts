@@ -1,0 +1,72 @@
+import type { NearbyPeer } from '@/services/connections/nearby-state';
+import type { Contact } from '@/types/contact';
+import { getIdSuffixes } from '@/utils/id-suffix';
+import { foldForSearch, splitSearchTerms } from '@/utils/text';
+
+type Section = 'known' | 'new';
+
+/** A contact can be selected. A peer must accept an invite first. */
+type Candidate = Contact | NearbyPeer;
+
+export type PickerItem =
+  | { type: 'heading'; key: Section }
+  | {
+      type: 'person';
+      key: string;
+      person: Candidate;
+      suffix: string | undefined;
+      isFirst: boolean;
+      isLast: boolean;
+    };
+
+interface PickerSources {
+  contacts: Contact[];
+  peersById: Record<string, NearbyPeer>;
+  /** The people who are already in the group. */
+  memberIds: string[];
+  /** They keep their position among the new people after they accept. */
+  invitedIds: string[];
+  query: string;
+}
+
+/** New people are listed last, so that their arrivals and departures do not move the other rows. */
+export function buildPickerItems({
+  contacts,
+  peersById,
+  memberIds,
+  invitedIds,
+  query,
+}: PickerSources): PickerItem[] {
+  const peers = Object.values(peersById);
+  const knownContacts = contacts.filter(isSelectable);
+  const knownContactsById = new Map(knownContacts.map((contact) => [contact.installId, contact]));
+  const suffixes = getIdSuffixes([...peers, ...contacts]);
+  const terms = splitSearchTerms(query);
+
+  function isListed({ installId, displayName }: Candidate): boolean {
+    const searchText = foldForSearch(displayName);
+    return !memberIds.includes(installId) && terms.every((term) => searchText.includes(term));
+  }
+
+  function buildSection(section: Section, candidates: Candidate[]): PickerItem[] {
+    const rows = candidates.filter(isListed).map((person, index, people): PickerItem => ({
+      type: 'person',
+      key: person.installId,
+      person,
+      suffix: suffixes.get(person.installId),
+      isFirst: index === 0,
+      isLast: index === people.length - 1,
+    }));
+    return rows.length === 0 ? [] : [{ type: 'heading', key: section }, ...rows];
+  }
+
+  const newPeople = peers
+    .filter(({ installId }) => !knownContactsById.has(installId) || invitedIds.includes(installId))
+    .map((peer) => knownContactsById.get(peer.installId) ?? peer);
+  const knownPeople = knownContacts.filter((contact) => !newPeople.includes(contact));
+  return [...buildSection('known', knownPeople), ...buildSection('new', newPeople)];
+}
+
+export function isSelectable(contact: Contact): boolean {
+  return contact.known && !contact.blocked;
+}

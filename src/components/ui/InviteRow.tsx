@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { NearbyPeer, PeerStatus } from '@/services/connections/nearby-state';
+import type { ColorName } from '@/theme/themes';
+import { joinLabel } from '@/utils/join-label';
+
+import { AppText } from './AppText';
+import { PersonRow } from './PersonRow';
+
+const STATUS_COLORS: Partial<Record<PeerStatus, ColorName>> = {
+  declined: 'error',
+  noAnswer: 'warning',
+  connectionFailed: 'error',
+};
+
+interface InviteRowProps {
+  peer: NearbyPeer;
+  suffix: string | undefined;
+  onInvite: () => void;
+}
+
+/** A `PersonRow` for a peer who needs an invite. It shows the progress and the result of the last one. */
+export function InviteRow({ peer, suffix, onInvite }: InviteRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { installId, displayName: name, isKnown, status } = peer;
+  const subtitle = t(`nearby.status.${status}`);
+  const person = { id: installId, name, suffix, subtitle, isInRange: isKnown };
+
+  if (status === 'inviting') {
+    return <PersonRow {...person} trailing={<Pill isTinted text={t('nearby.inviting')} />} />;
+  }
+
+  const action = isKnown ? 'connect' : 'invite';
+  return (
+    <PersonRow
+      {...person}
+      subtitleColor={STATUS_COLORS[status]}
+      label={joinLabel(t(`nearby.${action}Label`, { name }), suffix, subtitle)}
+      trailing={<Pill text={t(`nearby.${action}`)} />}
+      onPress={onInvite}
+    />
+  );
+}
+
+/** Looks like a small button, but the whole row takes the press. */
+function Pill({ text, isTinted = false }: { text: string; isTinted?: boolean }): ReactElement {
+  return (
+    <View style={styles.pill(isTinted ? 'primaryTint' : 'primary')}>
+      <AppText variant="detailStrong" color={isTinted ? 'primary' : 'onPrimary'}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  pill: (fill: ColorName) => ({
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: theme.radius.sheet,
+    backgroundColor: theme.colors[fill],
+  }),
+}));
