@@ -60,7 +60,7 @@ const styles = StyleSheet.create((theme) => ({
     top: '18%',
     left: '-4%',
     borderBottomLeftRadius: theme.radius.chip,
-    backgroundColor: theme.colors.surface,
+    backgroundColor: theme.isDark ? theme.colors.border : theme.colors.surface,
   },
   answer: {
     top: '68%',

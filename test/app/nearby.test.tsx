@@ -1,0 +1,74 @@
+import { createRandomId } from '@/protocol/ids';
+import { encodeAdvertisedName } from '@/transport/advertised-name';
+
+import { declineInvites } from '../connections/helpers/phone-state';
+import { renderAppWithPeer, renderOnboardedApp } from '../helpers/render-app';
+
+const PLATFORM_TIP = 'iPhones find iPhones, and Android phones find Android phones.';
+
+async function renderSentInvite() {
+  const { network, app } = await renderOnboardedApp();
+  const invitee = await network.addPhone('Jonas');
+  await app.press('New chat');
+  await app.press(/^Invite Jonas/);
+  await network.settleTraffic();
+  return { network, app, invitee };
+}
+
+test('shows the help after 10 s without a peer', async () => {
+  const { network, app } = await renderOnboardedApp();
+  await app.press('New chat');
+
+  await network.advanceTime(9_000);
+  expect(app.queryByText(PLATFORM_TIP)).toBeNull();
+  await network.advanceTime(1_000);
+  expect(app.getByText(PLATFORM_TIP)).toBeOnTheScreen();
+});
+
+test('shows the help on request', async () => {
+  const { app } = await renderAppWithPeer();
+  await app.press('New chat');
+
+  await app.press('Can’t see someone?');
+
+  expect(app.getByText(PLATFORM_TIP)).toBeOnTheScreen();
+});
+
+test('offers a new invite after a decline', async () => {
+  const { app, invitee } = await renderSentInvite();
+
+  declineInvites(invitee);
+
+  expect(await app.findByRole('button', { name: /^Invite Jonas.*Invite declined$/ })).toBeOnTheScreen();
+});
+
+test('waits for an answer until the invite expires', async () => {
+  const { network, app } = await renderSentInvite();
+  expect(app.getByText('Waiting for an answer')).toBeOnTheScreen();
+
+  await network.advanceTime(30_000);
+
+  expect(app.getByText('No answer')).toBeOnTheScreen();
+});
+
+test('opens the chat with a known person who is out of range', async () => {
+  const { network, app, peer } = await renderAppWithPeer();
+  await network.setInRange(peer, false);
+  await app.press('New chat');
+
+  await app.press(/^Elif.*Last nearby/);
+
+  expect(await app.findByText('Out of range — messages will queue')).toBeOnTheScreen();
+});
+
+test('renders only the first rows of 100 peers', async () => {
+  const { network, app } = await renderOnboardedApp();
+  for (let index = 0; index < 100; index += 1) {
+    const advertisedName = encodeAdvertisedName({ iid: createRandomId(app.device.random), n: 'Guest' });
+    await network.hub.createModule(`guest-${index}`).startAdvertising(advertisedName);
+  }
+
+  await app.press('100 people nearby');
+
+  expect((await app.findAllByText('Guest')).length).toBeLessThan(30);
+});
