@@ -166,7 +166,7 @@ export class VoiceRecorder {
     return {
       chatId,
       uri,
-      durationMs,
+      durationMs: Math.min(durationMs, MAX_VOICE_DURATION_MS),
       levels: resampleLevels(levels, MAX_VOICE_LEVEL_COUNT),
       reason: 'stopped',
     };

@@ -16,6 +16,7 @@ import { PhotoTransferPanel } from './PhotoTransferPanel';
 
 /** The bubble's colour shows around the photo, because it tells a queued message from a sent one. */
 const FRAME_WIDTH = 3;
+const SCRIM_COLORS = { text: 'onMedia', bar: 'onMedia', track: 'mediaControl' } as const;
 
 export function PhotoContent({
   message,
@@ -30,6 +31,10 @@ export function PhotoContent({
   // A URI and not a flag, because the row is recycled for other messages.
   const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
   const isUnreadable = transfer.isFileAvailable && unreadableUri === attachment.uri;
+  const isPhotoVisible = transfer.isFileAvailable && !isUnreadable;
+  const status = isUnreadable
+    ? ({ icon: 'alert-circle-outline', text: t('attachments.photoUnreadable') } as const)
+    : transfer.status;
 
   function openViewer(): void {
     Keyboard.dismiss();
@@ -38,7 +43,7 @@ export function PhotoContent({
 
   return (
     <View style={{ width, maxWidth: '100%', minHeight: height }}>
-      {transfer.isFileAvailable && !isUnreadable ? (
+      {isPhotoVisible ? (
         <AppPressable
           role="button"
           label={t('attachments.openPhoto')}
@@ -50,19 +55,26 @@ export function PhotoContent({
           <LocalImage uri={attachment.uri} onError={() => setUnreadableUri(attachment.uri)} />
         </AppPressable>
       ) : (
-        <View style={styles.photo(colors.inset)}>
-          <Icon name="image-outline" size={36} color={colors.muted} />
-        </View>
+        <View style={styles.photo(colors.inset)} />
       )}
       <View style={styles.overlay}>
-        <PhotoTransferPanel
-          progress={transfer.progress}
-          status={
-            isUnreadable
-              ? { icon: 'alert-circle-outline', text: t('attachments.photoUnreadable') }
-              : transfer.status
-          }
-        />
+        {isPhotoVisible ? (
+          <PhotoTransferPanel
+            progress={transfer.progress}
+            status={status}
+            colors={SCRIM_COLORS}
+            style={styles.scrimPanel}
+          />
+        ) : (
+          <View style={styles.placeholder}>
+            <Icon name="image-outline" size={36} color={colors.muted} />
+            <PhotoTransferPanel
+              progress={transfer.progress}
+              status={status}
+              colors={{ text: colors.muted, bar: colors.accent, track: colors.background }}
+            />
+          </View>
+        )}
         {!message.text && (
           <View style={styles.meta}>
             <MessageMeta message={message} color="onMedia" />
@@ -77,8 +89,6 @@ const styles = StyleSheet.create((theme) => ({
   photo: (fill: ColorName) => ({
     position: 'absolute',
     inset: FRAME_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: theme.radius.card - FRAME_WIDTH,
     backgroundColor: theme.colors[fill],
@@ -88,6 +98,14 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.spacing.sm,
     padding: FRAME_WIDTH + theme.spacing.sm,
     pointerEvents: 'none',
+  },
+  placeholder: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: theme.spacing.sm },
+  scrimPanel: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: theme.spacing.sm,
+    paddingVertical: 6,
+    borderRadius: theme.radius.tile,
+    backgroundColor: theme.colors.mediaScrim,
   },
   meta: {
     alignSelf: 'flex-end',

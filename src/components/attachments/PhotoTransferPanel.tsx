@@ -1,47 +1,49 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import type { ColorName } from '@/theme/themes';
 
 import { TransferStatusLine } from './TransferStatusLine';
 import type { Transfer } from './useTransfer';
 
-/** The state of a transfer, drawn over a photo or its placeholder. */
+interface PhotoTransferPanelProps extends Pick<Transfer, 'progress' | 'status'> {
+  colors: { text: ColorName; bar: ColorName; track: ColorName };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The state of a transfer, drawn over a photo or in its placeholder. */
 export function PhotoTransferPanel({
   progress,
   status,
-}: Omit<Transfer, 'isFileAvailable'>): ReactElement | null {
+  colors,
+  style,
+}: PhotoTransferPanelProps): ReactElement | null {
   if (!progress && !status) return null;
   return (
-    <View style={styles.panel}>
-      {status && <TransferStatusLine {...status} color="onMedia" />}
+    <View style={[styles.panel, style]}>
+      {status && <TransferStatusLine {...status} color={colors.text} />}
       {progress && (
-        <>
-          <AppText variant="mono" color="onMedia">
+        <View style={styles.progress}>
+          <AppText centered variant="mono" color={colors.text}>
             {progress.text}
           </AppText>
           <ProgressBar
             fraction={progress.fraction}
             label={progress.label}
-            color="onMedia"
-            trackColor="mediaControl"
+            color={colors.bar}
+            trackColor={colors.track}
           />
-        </>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  panel: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    gap: theme.spacing.xs,
-    paddingHorizontal: 10,
-    paddingVertical: theme.spacing.sm,
-    borderRadius: theme.radius.tile,
-    backgroundColor: theme.colors.mediaScrim,
-  },
+  panel: { maxWidth: '100%', gap: theme.spacing.xs },
+  // Wider than the text, so that the bar keeps its width while the digits change.
+  progress: { minWidth: 136, gap: 6 },
 }));

@@ -20,7 +20,7 @@ export function TransferFooter({
   children,
 }: TransferFooterProps): ReactElement {
   return (
-    <View style={(progress ?? status) !== null && styles.spacedFooter}>
+    <View style={progress ? styles.footerWithBar : styles.footer}>
       {progress && (
         <ProgressBar
           fraction={progress.fraction}
@@ -38,7 +38,8 @@ export function TransferFooter({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  spacedFooter: { gap: theme.spacing.sm, marginTop: theme.spacing.sm },
+  footer: { marginTop: theme.spacing.xxs },
+  footerWithBar: { gap: theme.spacing.sm, marginTop: theme.spacing.sm },
   lastLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.spacing.sm },
   meta: { marginLeft: 'auto' },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import type { IconName } from '@/theme/icon-name';
 import type { ColorName } from '@/theme/themes';
 
@@ -14,9 +15,10 @@ interface TransferStatusLineProps {
 }
 
 export function TransferStatusLine({ icon, text, color }: TransferStatusLineProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={16} color={color} />
+      {!isLargeText && <Icon scalesWithText name={icon} size={16} color={color} />}
       <AppText variant="footnote" color={color} style={styles.text}>
         {text}
       </AppText>

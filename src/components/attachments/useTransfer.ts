@@ -54,7 +54,7 @@ export function useTransfer(chat: Chat, { id, isOwn, senderId }: Message, attach
 
   return {
     isFileAvailable,
-    progress: status === 'waiting' || status === 'paused' ? progress : null,
+    progress: (status === 'waiting' || status === 'paused') && transferredBytes > 0 ? progress : null,
     status: { icon: STATUS_ICONS[status], text: t(`attachments.transfer.${status}`) },
   };
 }

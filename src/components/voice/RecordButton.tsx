@@ -51,6 +51,8 @@ export function RecordButton({ isHeld, offsetX, onStart, onHoldEnd }: RecordButt
     })
     .onStart(() => {
       isTap.set(false);
+      offsetX.set(0);
+      offsetY.set(0);
       scheduleOnRN(onStart, 'held');
     })
     .onUpdate(({ translationX, translationY }) => {
@@ -62,8 +64,6 @@ export function RecordButton({ isHeld, offsetX, onStart, onHoldEnd }: RecordButt
     })
     .onEnd((_event, isReleased) => scheduleOnRN(onHoldEnd, isReleased ? 'send' : 'interrupt'))
     .onFinalize(() => {
-      offsetX.set(0);
-      offsetY.set(0);
       scale.set(withSpring(1, springs.press));
       if (isTap.get()) scheduleOnRN(showHoldHint);
     });

@@ -13,6 +13,9 @@ import type { ColorName } from '@/theme/themes';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { joinLabel } from '@/utils/join-label';
 
+/** A larger chip would leave no room for the scrubber. */
+const MAX_CHIP_FONT_SCALE = 1.3;
+
 interface SpeedButtonProps {
   colors: BubbleColors;
   onLongPress?: () => void;
@@ -34,7 +37,12 @@ export function SpeedButton({ colors, onLongPress }: SpeedButtonProps): ReactEle
       onLongPress={onLongPress}
     >
       <View style={styles.chip(colors.inset)}>
-        <AppText centered variant="monoStrong" color={colors.muted}>
+        <AppText
+          centered
+          variant="monoStrong"
+          color={colors.muted}
+          maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
+        >
           {rateText}
         </AppText>
       </View>

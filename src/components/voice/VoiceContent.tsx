@@ -27,6 +27,11 @@ export function VoiceContent({
   const { uri, durationMs = 0, levels = [] } = attachment;
   const { isPlaying, positionMs, togglePlayback, seekTo } = useVoicePlayback({ uri, messageId: message.id });
   const times = isPlaying || positionMs > 0 ? [Math.min(positionMs, durationMs), durationMs] : [durationMs];
+  // Two times in large text would wrap, and so move the list when playback starts.
+  const timeText = times
+    .slice(0, isLargeText ? 1 : 2)
+    .map(formatDuration)
+    .join(' / ');
 
   return (
     <View style={styles.content}>
@@ -56,7 +61,7 @@ export function VoiceContent({
           color={colors.muted}
           style={!isLargeText && !transfer.progress && styles.indented}
         >
-          {transfer.progress?.text ?? times.map(formatDuration).join(' / ')}
+          {transfer.progress?.text ?? timeText}
         </AppText>
       </TransferFooter>
     </View>
