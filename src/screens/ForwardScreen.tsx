@@ -10,10 +10,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { useKeyboardOffset } from '@/hooks/useKeyboardOffset';
 import { useMessage } from '@/hooks/useMessage';
 import type { ScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme/tokens';
 
 const FILL_STYLE = { flex: 1 };
 
@@ -21,8 +20,7 @@ export function ForwardScreen({ navigation, route }: ScreenProps<'Forward'>): Re
   const { t } = useTranslation();
   const message = useMessage(route.params.chatId, route.params.messageId);
   const chats = useWritableChats();
-  // The keyboard covers the home bar, so it may also cover the padding for it.
-  const keyboardOffset = spacing.md - useBottomInset();
+  const keyboardOffset = useKeyboardOffset();
   const header = <ScreenHeader leading="close" title={t('actions.forward.title')} />;
 
   if (!message || message.deleted) return <DeletedMessageScreen header={header} />;
@@ -41,7 +39,7 @@ export function ForwardScreen({ navigation, route }: ScreenProps<'Forward'>): Re
   }
   return (
     <Screen>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={FILL_STYLE}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-keyboardOffset} style={FILL_STYLE}>
         {header}
         <ForwardPicker message={message} chats={chats} />
       </KeyboardAvoidingView>

@@ -63,3 +63,9 @@ export function splitSearchTerms(query: string): string[] {
   const words = foldForSearch(sanitizeText(query)).match(/\S+/g) ?? [];
   return [...new Set(words)].slice(0, MAX_SEARCH_TERMS);
 }
+
+/** `terms` is the result of `splitSearchTerms`. Without terms, every text matches. */
+export function matchesSearchTerms(text: string, terms: string[]): boolean {
+  const foldedText = foldForSearch(text);
+  return terms.every((term) => foldedText.includes(term));
+}

@@ -1,7 +1,7 @@
 import { getBubble, sendText } from '../e2e/helpers/chat-steps';
 import { expect, test } from '../e2e/helpers/fixtures';
-import { dismissOverlay, openMenu } from '../e2e/helpers/menu-steps';
-import { goBack, openChat } from '../e2e/helpers/steps';
+import { dismissOverlay, openMenu, selectMenuItem } from '../e2e/helpers/menu-steps';
+import { connectPhones, goBack, onboardPhone, openChat } from '../e2e/helpers/steps';
 import { capturePhone } from './helpers/capture-phone';
 
 const LONG_TEXT = 'Follow the shore past the boathouse, then take the second path on the left. '.repeat(8);
@@ -31,8 +31,7 @@ test('message menu', async ({ openPhone, t }) => {
   await capturePhone(deniz, 'menu-delete-for-me');
   await deniz.getButton(t('common.cancel')).click();
 
-  await openMenu(deniz, 'Follow the shore');
-  await deniz.getButton(t('actions.menu.deleteForEveryone')).click();
+  await selectMenuItem(deniz, 'Follow the shore', t('actions.menu.deleteForEveryone'));
   await capturePhone(deniz, 'menu-delete-for-everyone');
   await deniz.getButton(t('actions.menu.deleteForEveryone')).click();
   await openMenu(deniz, t('messages.deleted'));
@@ -42,8 +41,7 @@ test('message menu', async ({ openPhone, t }) => {
 test('forward picker', async ({ openPhone, t }) => {
   const deniz = await openPhone('sample');
   await openChat(deniz, 'Elif');
-  await openMenu(deniz, 'Can you grab the torch too?');
-  await deniz.getButton(t('actions.menu.forward')).click();
+  await selectMenuItem(deniz, 'Can you grab the torch too?', t('actions.menu.forward'));
   await capturePhone(deniz, 'forward');
   await deniz.app.getByRole('searchbox').fill('Zeynep');
   await capturePhone(deniz, 'forward-no-results');
@@ -64,6 +62,9 @@ test('polls', async ({ openPhone, t }) => {
   await capturePhone(deniz, 'poll-incoming');
   await deniz.getButton(t('polls.viewVotes', { count: 4 })).click();
   await capturePhone(deniz, 'poll-votes');
+  await dismissOverlay(deniz);
+  await deniz.longPress(deniz.app.getByRole('radio', { name: 'After breakfast' }));
+  await capturePhone(deniz, 'menu-poll');
   await dismissOverlay(deniz);
 
   await deniz.getButton(/^(Attach|Ekle)$/).click();
@@ -99,12 +100,9 @@ test('reactions and message info', async ({ openScenario, t }) => {
   await sendText(elif, 'Anyone around?');
   await sendText(deniz, 'Fire’s lit, bring the marshmallows');
   await expect(getBubble(elif, 'Fire’s lit')).toBeVisible();
-  await openMenu(elif, 'Fire’s lit');
-  await elif.getButton(t('actions.reactions.react', { emoji: '❤️' })).click();
-  await openMenu(deniz, 'Fire’s lit');
-  await deniz.getButton(t('actions.reactions.react', { emoji: '❤️' })).click();
-  await openMenu(deniz, 'Anyone around?');
-  await deniz.getButton(t('actions.reactions.react', { emoji: '👍' })).click();
+  await selectMenuItem(elif, 'Fire’s lit', t('actions.reactions.react', { emoji: '❤️' }));
+  await selectMenuItem(deniz, 'Fire’s lit', t('actions.reactions.react', { emoji: '❤️' }));
+  await selectMenuItem(deniz, 'Anyone around?', t('actions.reactions.react', { emoji: '👍' }));
   await capturePhone(elif, 'reactions');
   await deniz.longPress(deniz.getButton(/^❤️.*Elif/));
   await capturePhone(deniz, 'reactions-people');
@@ -114,13 +112,32 @@ test('reactions and message info', async ({ openScenario, t }) => {
   await capturePhone(deniz, 'reactions-selected');
   await deniz.getButton(t('actions.menu.info')).click();
   await capturePhone(deniz, 'message-info');
-  await openMenu(elif, 'Fire’s lit');
-  await elif.getButton(t('actions.menu.info')).click();
+  await selectMenuItem(elif, 'Fire’s lit', t('actions.menu.info'));
   await capturePhone(elif, 'message-info-incoming');
 
   await goBack(deniz);
-  await openMenu(deniz, 'Fire’s lit');
-  await deniz.getButton(t('actions.menu.deleteForEveryone')).click();
+  await selectMenuItem(deniz, 'Fire’s lit', t('actions.menu.deleteForEveryone'));
   await deniz.getButton(t('actions.menu.deleteForEveryone')).click();
   await capturePhone(elif, 'message-info-deleted');
+});
+
+test('a blocked chat', async ({ openScenario, t }) => {
+  const [deniz, elif] = await openScenario('fresh-install');
+  await onboardPhone(deniz, 'Deniz');
+  await onboardPhone(elif, 'Elif');
+  await connectPhones(deniz, elif, 'Elif');
+  await elif.setInRange(false);
+  await sendText(deniz, 'Please stop writing');
+  await deniz.getButton(t('chat.header.chatInfo')).click();
+  await deniz.getButton(t('settings.blocked.blockPerson', { name: 'Elif' })).click();
+  await deniz.getButton(t('settings.blocked.block')).click();
+  await goBack(deniz);
+
+  await openMenu(deniz, 'Please stop writing');
+  await capturePhone(deniz, 'menu-read-only');
+  await deniz.getButton(t('actions.menu.info')).click();
+  await capturePhone(deniz, 'message-info-blocked');
+  await goBack(deniz);
+  await selectMenuItem(deniz, 'Please stop writing', t('actions.menu.forward'));
+  await capturePhone(deniz, 'forward-no-chats');
 });

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { Button } from '@/components/ui/Button';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { MessageSummaryLine } from '@/components/ui/MessageSummaryLine';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SelectionBar } from '@/components/ui/SelectionBar';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -18,9 +20,8 @@ import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/tokens';
 import type { Chat } from '@/types/chat';
 import type { Message } from '@/types/message';
-import { foldForSearch, splitSearchTerms } from '@/utils/text';
+import { matchesSearchTerms, splitSearchTerms } from '@/utils/text';
 
-import { ForwardBar } from './ForwardBar';
 import { ForwardChatRow } from './ForwardChatRow';
 
 const CONTENT_CONTAINER_STYLE = { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg };
@@ -41,9 +42,7 @@ export function ForwardPicker({ message, chats }: ForwardPickerProps): ReactElem
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
   const terms = splitSearchTerms(query);
-  const matchingChats = chats.filter((chat) =>
-    terms.every((term) => foldForSearch(chat.name).includes(term)),
-  );
+  const matchingChats = chats.filter((chat) => matchesSearchTerms(chat.name, terms));
   // A selected chat leaves `chats` when the user is removed from it.
   const selectedChats = chats.filter((chat) => selectedIds.includes(chat.id));
   const selectedNames = selectedChats.map((chat) => chat.name);
@@ -93,11 +92,20 @@ export function ForwardPicker({ message, chats }: ForwardPickerProps): ReactElem
           </CardListItem>
         )}
       />
-      <ForwardBar
-        chatNames={selectedNames}
-        isSending={forward.isPending || forward.isSuccess}
-        onSend={forward.mutate}
-      />
+      <SelectionBar
+        selectedNames={selectedNames}
+        emptyText={t('actions.forward.chooseChats')}
+        countText={t('actions.forward.selected', { count: selectedNames.length })}
+      >
+        <Button
+          icon="arrow-redo"
+          title={t('actions.forward.send')}
+          disabled={selectedChats.length === 0}
+          loading={forward.isPending || forward.isSuccess}
+          haptic="light"
+          onPress={forward.mutate}
+        />
+      </SelectionBar>
     </>
   );
 }

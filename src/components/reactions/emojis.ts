@@ -1,4 +1,4 @@
-import { foldForSearch, splitSearchTerms } from '@/utils/text';
+import { matchesSearchTerms, splitSearchTerms } from '@/utils/text';
 
 export const QUICK_REACTIONS = ['❤️', '👍', '😂', '😮', '😢', '🙏'];
 
@@ -26,8 +26,7 @@ export function getNextSkinTone(skinTone: string): string {
 /** Matches the emoji itself, and its English name and keywords. */
 export function searchEmojis(entries: EmojiEntry[], query: string): EmojiEntry[] {
   const terms = splitSearchTerms(query);
-  return entries.filter(({ emoji, name, keywords = [] }) => {
-    const text = foldForSearch([emoji, name, ...keywords].join(' '));
-    return terms.every((term) => text.includes(term));
-  });
+  return entries.filter(({ emoji, name, keywords = [] }) =>
+    matchesSearchTerms([emoji, name, ...keywords].join(' '), terms),
+  );
 }
