@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Banner } from '@/components/ui/Banner';
@@ -21,11 +21,6 @@ export function LockScreen({ scope, isInFront = true, header, onUnlock }: LockSc
   const { t } = useTranslation();
   const { result, requestUnlock } = useUnlockPrompt(t(`lock.${scope}.prompt`), isInFront, onUnlock);
   const hasNoCredential = result === 'noCredential';
-
-  // A hidden input would keep the keyboard open, and its suggestions can show what was typed.
-  useEffect(() => {
-    if (isInFront) Keyboard.dismiss();
-  }, [isInFront]);
 
   const footer = hasNoCredential ? (
     <Button title={t('lock.noCredential.action')} onPress={requestUnlock} />

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Freeze } from 'react-freeze';
 import { View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { BehindLockContext } from '@/hooks/useIsBehindLock';
@@ -18,11 +19,15 @@ export function LockableContent({ isLocked, children }: LockableContentProps): R
   const [isSuspended, setIsSuspended] = useState(isLocked);
   if (isSuspended && !isLocked) setIsSuspended(false);
 
-  // The children first get one transparent render, so that their effects and sheets learn of the lock.
+  // Until the keyboard has closed, the children are only transparent. Their effects and sheets learn of the lock in
+  // that render, and their scroll views remove the keyboard's padding, which they cannot do while suspended.
   useEffect(() => {
-    if (!isLocked) return;
-    const timeoutId = setTimeout(() => setIsSuspended(true));
-    return () => clearTimeout(timeoutId);
+    async function suspendChildren(): Promise<void> {
+      await KeyboardController.dismiss();
+      setIsSuspended(true);
+    }
+
+    if (isLocked) void suspendChildren();
   }, [isLocked]);
 
   return (

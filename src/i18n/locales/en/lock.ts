@@ -14,7 +14,7 @@ export const lock = {
     disablePrompt: 'Turn off the lock for this chat',
   },
   unlock: 'Unlock',
-  failed: 'Your phone couldn’t confirm it’s you. Try again, or use your passcode.',
+  failed: 'Your phone couldn’t confirm it’s you. Try again.',
   cancelled: 'Tap Unlock when you’re ready.',
   noCredential: {
     title: 'Your phone has no passcode',

@@ -10,7 +10,7 @@ export const settings: Translation<'settings'> = {
   },
   nearby: {
     heading: 'Yakındakiler',
-    visible: 'Başkalarına görün',
+    visible: 'Görünür ol',
     visibleOn: 'Yakındakiler seni davet edebilir',
     visibleOff: 'Gizlisin ama davet gönderebilirsin',
     autoReconnect: 'Otomatik bağlan',
