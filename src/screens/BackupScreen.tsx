@@ -81,7 +81,7 @@ export function BackupScreen(): ReactElement {
         isPulsing={progress !== null}
       />
       <ProtectionFields form={form} editable={!progress} onSubmit={submitForm} />
-      {!progress && <Footnote text={t('backup.create.cloudNote')} />}
+      <Footnote text={t(progress ? 'backup.keepOpen' : 'backup.create.cloudNote')} />
       <UnsavedBackupGuard isEnabled={progress !== null || dirtyFields.passphrase === true} />
     </ScrollScreen>
   );

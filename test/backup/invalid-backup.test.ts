@@ -52,6 +52,11 @@ function flipBitOfText(text: string) {
   return bytes;
 }
 
+/** A central directory header has 46 bytes before the entry's name. */
+function findCentralHeader(bytes: Buffer) {
+  return bytes.lastIndexOf(MESSAGES_PATH) - 46;
+}
+
 /** The entry inflates to 4 MB, but the zip and the index both declare its original size and checksum. */
 async function understateEntrySize() {
   const { sizeBytes, crc32 } = readJsonEntry(await readZip(BACKUP), INDEX_PATH).find(
@@ -60,9 +65,15 @@ async function understateEntrySize() {
   const bytes = Buffer.from(
     await editAndRezip((entries) => entries.set(MESSAGES_PATH, new Uint8Array(4_000_000))),
   );
-  const centralHeaderOffset = bytes.lastIndexOf(MESSAGES_PATH) - 46;
+  const centralHeaderOffset = findCentralHeader(bytes);
   bytes.writeUInt32LE(crc32, centralHeaderOffset + 16);
   bytes.writeUInt32LE(sizeBytes, centralHeaderOffset + 24);
+  return bytes;
+}
+
+function overstateCompressedSize() {
+  const bytes = Buffer.from(BACKUP);
+  bytes.writeUInt32LE(2 ** 31, findCentralHeader(bytes) + 20);
   return bytes;
 }
 
@@ -90,6 +101,7 @@ describe.each([
     [
       ['the first half of a backup', () => BACKUP.slice(0, BACKUP.length / 2)],
       ['a flipped bit in a message', () => flipBitOfText('The cake')],
+      ['an entry longer than the file', overstateCompressedSize],
       ['a missing entry', () => editAndRezip((entries) => entries.delete(MESSAGES_PATH))],
       [
         'an entry that was edited and zipped again',

@@ -109,4 +109,6 @@ test('restore failures and replacement', async ({ openPhone, t }) => {
   await uploadBytes(phone, backup);
   await expect(phone.getText(t('backup.confirm.replacesTitle'))).toBeVisible();
   await capturePhone(phone, 'restore-confirm');
+  await phone.getButton(t('common.cancel')).scrollIntoViewIfNeeded();
+  await capturePhone(phone, 'restore-confirm-end');
 });

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { RowContent } from '@/components/ui/RowContent';
+import { IconTile } from '@/components/ui/IconTile';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { BackupFile } from '@/services/backup/backup-service';
 
@@ -15,14 +18,30 @@ interface BackupFileCardProps {
 export function BackupFileCard({ file, style }: BackupFileCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
+  const isLargeText = useIsLargeText();
   const protection = t(file.isEncrypted ? 'backup.file.encrypted' : 'backup.file.notEncrypted');
   return (
     <Card style={style}>
-      <RowContent
-        icon={file.isEncrypted ? 'document-lock' : 'document'}
-        title={file.name}
-        subtitle={`${formatSize(file.sizeBytes)} · ${protection}`}
-      />
+      <View style={styles.row}>
+        {!isLargeText && <IconTile icon={file.isEncrypted ? 'document-lock' : 'document'} size={40} />}
+        <View style={styles.texts}>
+          <AppText variant="detail">{file.name}</AppText>
+          <AppText variant="footnote" color="textMuted">
+            {formatSize(file.sizeBytes)} · {protection}
+          </AppText>
+        </View>
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+  },
+  texts: { flex: 1, gap: theme.spacing.xxs },
+}));

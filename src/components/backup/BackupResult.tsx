@@ -92,6 +92,6 @@ export function BackupResult({ file }: { file: BackupFile }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  file: { alignSelf: 'stretch', marginHorizontal: -theme.spacing.lg },
-}));
+const styles = StyleSheet.create({
+  file: { alignSelf: 'stretch' },
+});

@@ -69,7 +69,9 @@ export function RestoreFileForm({ file, restore }: { file: RestoreFile; restore:
         />
       )}
       {file.hint !== '' && <Footnote text={t('backup.restore.hint', { hint: file.hint })} />}
-      {!progress && (
+      {progress ? (
+        <Footnote text={t('backup.keepOpen')} />
+      ) : (
         <Button
           small
           variant="text"

@@ -32,6 +32,12 @@ async function listFileEntries(
     if (UNSAFE_PATH_PATTERN.test(path)) {
       throw new BackupError('unsafePath', `entry path ${path} is outside the archive root`);
     }
+    // zip.js would keep reading past the end of the file, without ever yielding.
+    if (entry.compressedSize > source.size) {
+      throw new Error(
+        `compressedSize ${entry.compressedSize} of entry ${path} exceeds the size ${source.size}`,
+      );
+    }
     if (!entry.directory) entriesByPath.set(path, entry);
     await operation.addDoneUnits(0);
   }

@@ -3,6 +3,7 @@ export const backup = {
   chatCount_other: '{{formattedCount}} chats',
   messageCount_one: '{{formattedCount}} message',
   messageCount_other: '{{formattedCount}} messages',
+  keepOpen: 'Keep Earshot open until this finishes.',
   passphrase: {
     label: 'Passphrase',
     show: 'Show passphrase',
@@ -25,7 +26,7 @@ export const backup = {
     mismatch: 'The passphrases don’t match',
     containsPassphrase: 'The hint can’t contain the passphrase',
     passphraseNote:
-      'Without the passphrase nobody can open this backup, not even you. Anyone who has the file can read the hint.',
+      'Without the passphrase nobody can open this backup, not even you. The hint isn’t secret.',
     unprotectedWarning: 'Whoever has the file can read your chats and chat as you.',
     cloudNote:
       'Your phone’s cloud backup doesn’t include Earshot. A backup file is the only way to get your chats and your identity back.',

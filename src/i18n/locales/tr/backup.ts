@@ -5,6 +5,7 @@ export const backup: Translation<'backup'> = {
   chatCount_other: '{{formattedCount}} sohbet',
   messageCount_one: '{{formattedCount}} mesaj',
   messageCount_other: '{{formattedCount}} mesaj',
+  keepOpen: 'Bitene kadar Earshot’ı açık tut.',
   passphrase: {
     label: 'Parola',
     show: 'Parolayı göster',
@@ -26,8 +27,7 @@ export const backup: Translation<'backup'> = {
     confirmationRequired: 'Parolayı bir kez daha gir',
     mismatch: 'Parolalar aynı değil',
     containsPassphrase: 'İpucunda parolanın kendisi olamaz',
-    passphraseNote:
-      'Parola olmadan bu yedeği kimse açamaz, sen bile. İpucunu ise dosyaya ulaşan herkes okuyabilir.',
+    passphraseNote: 'Parola olmadan bu yedeği kimse açamaz, sen bile. İpucu ise gizli değildir.',
     unprotectedWarning: 'Dosya kimin eline geçerse sohbetlerini okuyabilir ve senin adına yazışabilir.',
     cloudNote:
       'Telefonunun bulut yedeği Earshot’ı kapsamaz. Sohbetlerini ve kimliğini yalnızca bir yedek dosyasıyla geri getirebilirsin.',
@@ -50,7 +50,7 @@ export const backup: Translation<'backup'> = {
       text: 'Henüz kaydedilmedi. Nerede saklayacağını seç; internete gerek yok.',
     },
     shared: {
-      title: 'Ulaştığını kontrol et',
+      title: 'Yerine ulaştı mı?',
       text: 'Earshot dosyanın kaydedilip kaydedilmediğini bilemez. Bu ekrandan çıkmadan önce yerine ulaştığından emin ol.',
     },
     saved: {
@@ -65,7 +65,7 @@ export const backup: Translation<'backup'> = {
     title: 'Geri yükle',
     heading: 'Sohbetlerini geri getir',
     text: 'Bir Earshot yedek dosyası seç. Sen içeriğini görüp onaylayana kadar bu telefonda hiçbir şey değişmez.',
-    chooseFile: 'Yedek dosyası seç',
+    chooseFile: 'Dosya seç',
     chooseAnotherFile: 'Başka dosya seç',
     passphraseHeading: 'Parolanı gir',
     checkingHeading: 'Yedeğin kontrol ediliyor',
