@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
 
-import { Banner } from '@/components/ui/Banner';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { OptionRow } from '@/components/ui/OptionRow';
+import { UnsentMessagesBanner } from '@/components/ui/UnsentMessagesBanner';
 import { useAction } from '@/hooks/useAction';
 import { useNotices } from '@/hooks/useNotices';
 import { useServices } from '@/hooks/useServices';
@@ -41,19 +40,8 @@ export function ClearChatRow({ chat }: { chat: Chat }): ReactElement {
         onConfirm={clearChat.mutate}
         onClose={() => setIsConfirming(false)}
       >
-        {chat.queuedCount > 0 && (
-          <Banner
-            tone="warning"
-            icon="time-outline"
-            text={t('settings.clearChat.queued', { count: chat.queuedCount })}
-            style={styles.banner}
-          />
-        )}
+        <UnsentMessagesBanner queuedCount={chat.queuedCount} />
       </ConfirmationSheet>
     </>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  banner: { marginTop: theme.spacing.lg },
-}));
