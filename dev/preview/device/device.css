@@ -35,3 +35,9 @@
 [data-role='device'] body > div[style*='safe-area-inset-top'] {
   padding: 50px 0 28px !important;
 }
+
+/* A covered native screen keeps its layout. Without one, a list measures every row as 0 and mounts them all. */
+[data-role='device'] [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
