@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AvailabilityBanner } from '@/components/nearby/AvailabilityBanner';
@@ -96,15 +97,18 @@ function NoCandidates({ hasQuery, hasMembers }: { hasQuery: boolean; hasMembers:
     );
   }
   return (
-    <EmptyState
-      icon="people"
-      title={t('groups.picker.nobody.title')}
-      text={t(hasMembers ? 'groups.picker.nobody.allAddedText' : 'groups.picker.nobody.text')}
-    />
+    <View style={styles.nobody}>
+      <EmptyState
+        icon="people"
+        title={t('groups.picker.nobody.title')}
+        text={t(hasMembers ? 'groups.picker.nobody.allAddedText' : 'groups.picker.nobody.text')}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   banner: { marginTop: theme.spacing.sm },
+  nobody: { marginTop: theme.spacing.xxxl },
   helpButton: { marginTop: theme.spacing.xs },
 }));

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
 
-import { Banner } from '@/components/ui/Banner';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { UnsentMessagesBanner } from '@/components/ui/UnsentMessagesBanner';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useServices } from '@/hooks/useServices';
@@ -35,18 +34,7 @@ export function DeleteChatSheet({ chat, visible, onClose }: DeleteChatSheetProps
       onConfirm={deleteChat.mutate}
       onClose={onClose}
     >
-      {chat.queuedCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="time-outline"
-          text={t('settings.clearChat.queued', { count: chat.queuedCount })}
-          style={styles.banner}
-        />
-      )}
+      <UnsentMessagesBanner queuedCount={chat.queuedCount} />
     </ConfirmationSheet>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  banner: { marginTop: theme.spacing.lg },
-}));

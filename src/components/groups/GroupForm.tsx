@@ -41,6 +41,7 @@ export function GroupForm({
     mode: 'onChange',
   });
   const { isDirty } = formState;
+  const hasInitialName = defaultValues.name !== '';
 
   return (
     <ScrollScreen
@@ -56,7 +57,7 @@ export function GroupForm({
       }
     >
       <FormTextField
-        autoFocus={defaultValues.name === ''}
+        autoFocus={!hasInitialName}
         control={control}
         name="name"
         label={t('groups.form.name')}
@@ -69,6 +70,7 @@ export function GroupForm({
       />
       <FormTextField
         multiline
+        autoFocus={hasInitialName && defaultValues.description === ''}
         control={control}
         name="description"
         label={t('groups.form.description')}

@@ -56,7 +56,7 @@ function GroupStatusBanner({ chat }: { chat: Chat }): ReactElement | null {
         tone="neutral"
         icon="exit-outline"
         title={t(`groups.info.${membership}.title`)}
-        text={t(`groups.info.${membership}.text`)}
+        text={recipientIds.length > 0 ? t(`groups.info.${membership}.text`) : undefined}
         style={styles.banner}
       />
     );

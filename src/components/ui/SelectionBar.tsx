@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -23,13 +24,17 @@ export function SelectionBar({
   emptyText,
   countText,
   children,
-}: SelectionBarProps): ReactElement {
+}: SelectionBarProps): ReactElement | null {
   const { formatList } = useFormatters();
   const isLargeText = useIsLargeText();
+  const bottomInset = useBottomInset();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isEmpty = selectedNames.length === 0;
 
+  // The stacked bar and the keyboard together would leave no room for search results.
+  if (isLargeText && isKeyboardVisible) return null;
   return (
-    <View style={[styles.bar, !isLargeText && styles.inlineBar, { paddingBottom: useBottomInset() }]}>
+    <View style={[styles.bar, !isLargeText && styles.inlineBar, { paddingBottom: bottomInset }]}>
       <View aria-live="polite" style={!isLargeText && styles.inlineSummary}>
         {isEmpty ? (
           <AppText variant="detail" color="textMuted" centered={isLargeText}>

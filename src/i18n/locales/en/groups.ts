@@ -44,7 +44,7 @@ export const groups = {
     addDescription: 'Add a description',
     showAll: 'Show all members',
     full: 'This group is full. Remove someone before you add more people.',
-    staleMembers: 'This list stopped updating when your membership ended.',
+    staleMembers: 'This list no longer updates.',
     blockedNote: 'You and the people you blocked don’t get each other’s messages, even in this group.',
     left: {
       title: 'You left this group.',
@@ -60,7 +60,7 @@ export const groups = {
   remove: {
     action: 'Remove from group',
     title: 'Remove {{name}}?',
-    text: 'They keep the earlier messages, but can’t send or get new ones. Members who are out of range find out when you’re next near them.',
+    text: 'They keep the earlier messages, but can’t send or get new ones. Anyone out of range finds out later.',
     confirm: 'Remove',
   },
   leave: {

@@ -45,7 +45,7 @@ export const groups: Translation<'groups'> = {
     addDescription: 'Açıklama ekle',
     showAll: 'Tüm üyeleri göster',
     full: 'Bu grup dolu. Yeni birini eklemek için önce bir üyeyi çıkar.',
-    staleMembers: 'Üyeliğin sona erdiği için bu liste artık güncellenmiyor.',
+    staleMembers: 'Bu liste artık güncellenmiyor.',
     blockedNote: 'Engellediğin kişilerle bu grupta bile birbirinizin mesajlarını almazsınız.',
     left: {
       title: 'Bu gruptan ayrıldın.',
@@ -61,7 +61,7 @@ export const groups: Translation<'groups'> = {
   remove: {
     action: 'Gruptan çıkar',
     title: '{{name}} gruptan çıkarılsın mı?',
-    text: 'Eski mesajlar onda kalır ama yeni mesaj gönderip alamaz. Menzil dışındaki üyeler bunu bir sonraki karşılaşmanızda öğrenir.',
+    text: 'Eski mesajlar onda kalır ama yeni mesaj gönderip alamaz. Uzaktakiler bunu sonra öğrenir.',
     confirm: 'Çıkar',
   },
   leave: {
