@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { useAction } from '@/hooks/useAction';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 
@@ -28,6 +29,10 @@ export function DeleteMessageSheet({
   const { messages } = useServices();
   const deletion = useAction(() => messages[action](state.message.id));
   const cancelledNames = listCancelledRecipients(state).map((recipient) => recipient.displayName);
+  const cancellationText =
+    cancelledNames.length > 0 && t('actions.deletion.cancelsSending', { names: formatList(cancelledNames) });
+  // With large text, two paragraphs would push the buttons off the screen.
+  const isLargeText = useIsLargeText();
 
   function deleteMessage(): void {
     onClose();
@@ -40,18 +45,13 @@ export function DeleteMessageSheet({
       visible={visible}
       icon="trash"
       title={t(`actions.deletion.${action}.title`)}
-      text={t(`actions.deletion.${action}.text`)}
+      text={isLargeText && cancellationText ? cancellationText : t(`actions.deletion.${action}.text`)}
       confirmTitle={t(`actions.menu.${action}`)}
       onConfirm={deleteMessage}
       onClose={onClose}
     >
-      {cancelledNames.length > 0 && (
-        <Banner
-          tone="warning"
-          icon="time-outline"
-          text={t('actions.deletion.cancelsSending', { names: formatList(cancelledNames) })}
-          style={styles.banner}
-        />
+      {!isLargeText && cancellationText && (
+        <Banner tone="warning" icon="time-outline" text={cancellationText} style={styles.banner} />
       )}
     </ConfirmationSheet>
   );

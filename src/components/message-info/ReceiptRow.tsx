@@ -27,6 +27,7 @@ function useReceiptText(receipt: RecipientReceipt): string {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const queueReason = useQueueReason(receipt);
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const { counted, deliveredAt, readAt, status } = receipt;
 
   if (status === 'queued') return queueReason;
@@ -37,7 +38,7 @@ function useReceiptText(receipt: RecipientReceipt): string {
     readAt !== null && t('actions.info.readAt', { time: formatDateTime(readAt) }),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join(separator);
 }
 
 export function ReceiptRow({ receipt }: { receipt: RecipientReceipt }): ReactElement {
