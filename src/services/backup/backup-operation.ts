@@ -5,7 +5,7 @@ import { BackupError } from './backup-error';
 /** The time for which an operation may occupy the JS thread before it lets input and packets through. */
 export const TIME_SLICE_MS = 25;
 
-export type BackupPhase = 'key' | 'messages' | 'media';
+type BackupPhase = 'key' | 'messages' | 'media';
 
 export interface BackupProgress {
   phase: BackupPhase;

@@ -27,7 +27,7 @@ const NONCE_TYPES = { segment: 0, lastSegment: 1, keyCheck: 2 };
 
 type GetCipherParameters = (type: keyof typeof NONCE_TYPES, index: number) => CipherParameters;
 
-export interface Encryption {
+interface Encryption {
   header: Uint8Array;
   encryptSegment(plaintext: Uint8Array, index: number, isLast: boolean): Promise<Uint8Array>;
 }
