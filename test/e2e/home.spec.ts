@@ -1,3 +1,4 @@
+import { sendText } from './helpers/chat-steps';
 import { expect, test } from './helpers/fixtures';
 import { connectPhones, goBack, onboardPhone, openChat, openNearby } from './helpers/steps';
 
@@ -26,8 +27,7 @@ test('two peers named Alex have different ID suffixes, and each leads to its own
     suffixes.push(suffix);
     await connectPhones(deniz, peer, 'Alex');
     await goBack(deniz);
-    await peer.app.getByRole('textbox').fill(`This is ${suffix}`);
-    await peer.getButton('Send').click();
+    await sendText(peer, `This is ${suffix}`);
     await expect(deniz.getText(`This is ${suffix}`)).toBeVisible();
   }
 

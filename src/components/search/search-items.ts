@@ -1,6 +1,6 @@
 import type { ChatListItem } from '@/types/chat';
 import type { MessageSearchResult } from '@/types/message';
-import { foldForSearch, splitSearchTerms } from '@/utils/text';
+import { matchesSearchTerms, splitSearchTerms } from '@/utils/text';
 
 type Section = 'chats' | 'messages';
 
@@ -33,7 +33,7 @@ export function buildSearchItems(
 ): SearchItem[] {
   const terms = splitSearchTerms(query);
   const chatResults = chats
-    .filter((chat) => terms.every((term) => foldForSearch(chat.name).includes(term)))
+    .filter((chat) => matchesSearchTerms(chat.name, terms))
     .map((chat) => ({ key: `chat:${chat.id}`, chat }));
 
   const chatsById = new Map(chats.map((chat) => [chat.id, chat]));

@@ -103,6 +103,6 @@ const styles = StyleSheet.create((theme) => ({
   texts: { flex: 1, gap: theme.spacing.xxs },
   nameLine: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
   wrappedNameLine: { flexWrap: 'wrap' },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   stackedTrailing: { alignItems: 'flex-start', marginTop: theme.spacing.xs },
 }));
