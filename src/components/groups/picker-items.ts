@@ -1,7 +1,7 @@
 import type { NearbyPeer } from '@/services/connections/nearby-state';
 import type { Contact } from '@/types/contact';
 import { getIdSuffixes } from '@/utils/id-suffix';
-import { foldForSearch, splitSearchTerms } from '@/utils/text';
+import { matchesSearchTerms, splitSearchTerms } from '@/utils/text';
 
 type Section = 'known' | 'new';
 
@@ -44,8 +44,7 @@ export function buildPickerItems({
   const terms = splitSearchTerms(query);
 
   function isListed({ installId, displayName }: Candidate): boolean {
-    const searchText = foldForSearch(displayName);
-    return !memberIds.includes(installId) && terms.every((term) => searchText.includes(term));
+    return !memberIds.includes(installId) && matchesSearchTerms(displayName, terms);
   }
 
   function buildSection(section: Section, candidates: Candidate[]): PickerItem[] {
