@@ -1,3 +1,5 @@
+import { selectAttachOption } from '../e2e/helpers/attachment-steps';
+import { sendText } from '../e2e/helpers/chat-steps';
 import { expect, test } from '../e2e/helpers/fixtures';
 import { createGroup, getCandidate, inviteCandidate } from '../e2e/helpers/group-steps';
 import { connectPhones, goBack, onboardPhone, openChat, openNearby, sendInvite } from '../e2e/helpers/steps';
@@ -97,8 +99,7 @@ test('a message notice and the privacy settings', async ({ openScenario, t }) =>
   const [deniz, elif] = await openScenario('sample');
   await deniz.getButton(t('chats.settings')).click();
   await openChat(elif, 'Deniz');
-  await elif.app.getByRole('textbox').fill('Found the torch, never mind');
-  await elif.getButton(t('common.send')).click();
+  await sendText(elif, 'Found the torch, never mind');
   await capturePhone(deniz, 'notice-message');
 
   await deniz.app.getByRole('switch', { name: t('settings.nearby.visible') }).click();
@@ -123,4 +124,17 @@ test('an invite from a fellow group member', async ({ openScenario, t }) => {
     .poll(() => Promise.all([elif, jonas].map((phone) => phone.getText(text).isVisible())))
     .toContain(true);
   await capturePhone((await elif.getText(text).isVisible()) ? elif : jonas, 'invite-group-member');
+});
+
+test('a chat with a failed message', async ({ page, openScenario, t }) => {
+  const [deniz, elif] = await openScenario('sample');
+  await page.getByLabel('Link').selectOption('bluetooth');
+  await openChat(deniz, 'Elif');
+  await selectAttachOption(deniz, t, 'file');
+  await deniz.pickFile('trail-map.pdf');
+  await expect(elif.getText('trail-map.pdf')).toBeVisible();
+  await elif.setStorageFull(true);
+  await goBack(deniz);
+  await expect(deniz.getText(t('messages.status.failed'))).toBeVisible();
+  await capturePhone(deniz, 'chats-failed');
 });
