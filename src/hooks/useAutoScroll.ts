@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useRef } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import type { NativeScrollEvent, ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MessagePage } from '@/services/messages/history-service';
@@ -12,7 +12,9 @@ const BOTTOM_TOLERANCE = 16;
 export interface AutoScroll {
   isEnabled: () => boolean;
   setEnabled: (isEnabled: boolean) => void;
-  /** Enables it at the end of the chat, and disables it when the list has moved up from there. */
+  /** Disables it when the user scrolls up. */
+  trackScroll: (event: NativeScrollEvent) => void;
+  /** Enables it at the end of the chat. */
   trackViewport: (viewport: ListViewport) => void;
   scrollViewProps: Pick<
     ScrollViewProps,
@@ -33,28 +35,33 @@ export function useAutoScroll<Row>(
   const lastMessageId = messages.at(-1)?.id;
   const isEnabled = useRef(isInitiallyEnabled);
   const isDragging = useRef(false);
-  const previousDistanceFromTop = useRef(0);
+  const previousPosition = useRef({ offset: 0, maxOffset: 0 });
   const previousLastMessageId = useRef(lastMessageId);
 
   function handleResize(): void {
     const hasNewMessage = lastMessageId !== previousLastMessageId.current;
     previousLastMessageId.current = lastMessageId;
     if (hasNewer) isEnabled.current = false;
-    if (!isEnabled.current || isDragging.current) return;
+    if (!isEnabled.current || isDragging.current || messages.length === 0) return;
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: hasNewMessage && !isMotionReduced });
   }
 
-  function trackViewport({ distanceFromTop, distanceFromBottom }: ListViewport): void {
-    // Distance alone cannot disable it, because a new message also moves the bottom away.
+  function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    const position = { offset: contentOffset.y, maxOffset: contentSize.height - layoutMeasurement.height };
+    // The offset also decreases when the viewport grows, and when rows above it shrink or are dropped.
+    const isUserScroll = isDragging.current || position.maxOffset === previousPosition.current.maxOffset;
+    if (isUserScroll && position.offset < previousPosition.current.offset) isEnabled.current = false;
+    previousPosition.current = position;
+  }
+
+  function trackViewport({ distanceFromBottom }: ListViewport): void {
     if (distanceFromBottom <= BOTTOM_TOLERANCE) isEnabled.current = !hasNewer;
-    else if (distanceFromTop < previousDistanceFromTop.current) isEnabled.current = false;
-    // An offset beyond the end is clamped, so that the return from it does not count as a move up.
-    previousDistanceFromTop.current = distanceFromTop + Math.min(distanceFromBottom, 0);
   }
 
   return {
     isEnabled: () => isEnabled.current,
     setEnabled: (value) => (isEnabled.current = value),
+    trackScroll,
     trackViewport,
     scrollViewProps: {
       onContentSizeChange: handleResize,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useMemo, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import type { Chat } from '@/types/chat';
 import { buildMessageRows, type MessageRowData, type UnreadDivider } from '@/utils/message-rows';
@@ -82,7 +83,8 @@ export function useMessageList(
   );
   useEffect(() => scheduleViewportCheck(), [scheduleViewportCheck, isJumping, markRead]);
 
-  function handleScroll(): void {
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    autoScroll.trackScroll(nativeEvent);
     const viewport = measureViewport();
     if (viewport && !isJumping) autoScroll.trackViewport(viewport);
     scheduleViewportCheck();

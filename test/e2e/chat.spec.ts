@@ -17,6 +17,8 @@ test('a right swipe starts a reply, whose quote shows on the other phone', async
 test('the composer grows to six lines and keeps the latest message in view', async ({ openPhone }) => {
   const deniz = await openPhone('sample');
   await openChat(deniz, 'Elif');
+  const latestBubble = getBubble(deniz, 'Can you grab the torch too?');
+  await expect(latestBubble).toBeInViewport({ ratio: 1 });
   const input = getComposerInput(deniz);
   const measureHeight = async (lineCount: number) => {
     await input.fill(Array(lineCount).fill('line').join('\n'));
@@ -27,7 +29,7 @@ test('the composer grows to six lines and keeps the latest message in view', asy
 
   expect(await measureHeight(5)).toBeLessThan(maxHeight);
   expect(await measureHeight(9)).toBe(maxHeight);
-  await expect(getBubble(deniz, 'Can you grab the torch too?')).toBeInViewport({ ratio: 1 });
+  await expect(latestBubble).toBeInViewport({ ratio: 1 });
 });
 
 test('the scroll position survives a visit to Chat info', async ({ openPhone }) => {

@@ -16,11 +16,12 @@ export function FakeListScrollView({ ref, ...props }: FakeListScrollViewProps) {
     setTimeout(() => {
       const list = listContext?.getRef();
       if (!list) return;
-      const maxOffsetY = list.getChildContainerDimensions().height - list.getWindowSize().height;
-      const clampedY = Math.max(0, Math.min(y, maxOffsetY));
+      const contentSize = list.getChildContainerDimensions();
+      const layoutMeasurement = list.getWindowSize();
+      const clampedY = Math.max(0, Math.min(y, contentSize.height - layoutMeasurement.height));
       if (clampedY === offsetY.current) return;
       offsetY.current = clampedY;
-      const event = { nativeEvent: { contentOffset: { x: 0, y: clampedY } } };
+      const event = { nativeEvent: { contentOffset: { x: 0, y: clampedY }, contentSize, layoutMeasurement } };
       props.onScroll?.(event as NativeSyntheticEvent<NativeScrollEvent>);
     });
   }

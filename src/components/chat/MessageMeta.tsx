@@ -43,6 +43,6 @@ export function MessageMetaSpacer({ message }: { message: Message }): ReactEleme
 }
 
 const styles = StyleSheet.create((theme) => ({
-  meta: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs },
-  text: { flexShrink: 1 },
+  meta: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs },
+  text: { flexShrink: 1, textAlign: 'right' },
 }));

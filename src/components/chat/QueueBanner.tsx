@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Banner } from '@/components/ui/Banner';
 import { useChatMembers } from '@/hooks/useChatMembers';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNearby } from '@/hooks/useNearby';
 import { usePeerStatus } from '@/hooks/usePresence';
@@ -71,8 +72,12 @@ function GroupQueueBanner({ chat }: { chat: Chat }): ReactElement | null {
 function QueuedCountBanner({ count, text }: { count: number; text: string }): ReactElement {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const [isExpanded, setIsExpanded] = useState(false);
   const title = t('chat.queue.count', { count, formattedCount: formatCount(count) });
-  return <Banner tone="warning" icon="time-outline" title={title} text={text} style={styles.banner} />;
+  // At a large text size the explanation would push every message out of view.
+  const content = isLargeText && !isExpanded ? { onPress: () => setIsExpanded(true) } : { text };
+  return <Banner tone="warning" icon="time-outline" title={title} style={styles.banner} {...content} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -57,9 +57,9 @@ export const chat = {
     tooLongHint: 'Shorten it or send it in parts.',
   },
   readOnly: {
-    blocked: 'You blocked {{name}}. Unblock them to send and receive messages.',
+    blocked: 'You blocked {{name}}. Unblock to chat again.',
     unblock: 'Unblock',
     removed: 'You can’t send messages because you were removed from this group.',
-    left: 'You can’t send messages because you left this group.',
+    left: 'You left this group, so you can’t send messages in it any more.',
   },
 } as const;

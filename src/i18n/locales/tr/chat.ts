@@ -33,7 +33,7 @@ export const chat: Translation<'chat'> = {
   },
   empty: {
     title: 'Henüz mesaj yok',
-    direct: '{{name}} ile sohbeti sen başlat. Mesajlar internet olmadan, doğrudan telefondan telefona gider.',
+    direct: '{{name}} ile sohbeti sen başlat. İnternete gerek yok.',
     group: 'Mesajlar internet olmadan, senin telefonundan doğrudan her üyeye gider.',
   },
   list: {
@@ -50,8 +50,8 @@ export const chat: Translation<'chat'> = {
   },
   composer: {
     message: 'Mesaj',
-    replyingTo: '{{name}} adlı kişiye yanıt',
-    replyingToSelf: 'Kendi mesajına yanıt',
+    replyingTo: 'Yanıt: {{name}}',
+    replyingToSelf: 'Kendine yanıt',
     cancelReply: 'Yanıttan vazgeç',
     editing: 'Mesajı düzenle',
     cancelEdit: 'Düzenlemeden vazgeç',
@@ -59,7 +59,7 @@ export const chat: Translation<'chat'> = {
     tooLongHint: 'Kısalt ya da parça parça gönder.',
   },
   readOnly: {
-    blocked: '{{name}} adlı kişiyi engelledin. Mesajlaşmak için engeli kaldır.',
+    blocked: '{{name}} engellendiği için mesajlaşamazsınız.',
     unblock: 'Engeli kaldır',
     removed: 'Bu gruptan çıkarıldığın için mesaj gönderemezsin.',
     left: 'Bu gruptan ayrıldığın için mesaj gönderemezsin.',
