@@ -2,7 +2,7 @@ import type { Database } from '@/platform/interfaces';
 import { type ChatEnvelope, getTargetMessageId } from '@/protocol/envelope';
 import { countUtf8Bytes } from '@/utils/text';
 
-import { getJsonRow, getJsonRows } from './sql';
+import { getJsonRow, getJsonRows, getValues } from './sql';
 
 interface DeferredUsage {
   envelopeCount: number;
@@ -25,19 +25,34 @@ export function countDeferredBytes(envelope: ChatEnvelope): number {
   return countUtf8Bytes(JSON.stringify(envelope)) + attachmentBytes;
 }
 
-export function insertDeferredEnvelope(database: Database, envelope: ChatEnvelope): void {
-  const json = JSON.stringify(envelope);
+/** A null `sequenceNumber` appends the envelope. */
+export function insertDeferredEnvelope(
+  database: Database,
+  envelope: ChatEnvelope,
+  sequenceNumber: number | null = null,
+): void {
   database.runSync(
-    'INSERT INTO deferred_envelopes (id, chatId, senderId, messageId, byteLength, envelope) VALUES (?, ?, ?, ?, ?, ?)',
+    `INSERT INTO deferred_envelopes (sequenceNumber, id, chatId, senderId, messageId, byteLength, envelope)
+     VALUES (?, ?, ?, ?, ?, ?, ?)`,
     [
+      sequenceNumber,
       envelope.id,
       envelope.chatId,
       envelope.from,
       getTargetMessageId(envelope),
       countDeferredBytes(envelope),
-      json,
+      JSON.stringify(envelope),
     ],
   );
+}
+
+export function getDeferredSequenceNumber(
+  database: Database,
+  chatId: string,
+  envelopeId: string,
+): number | null {
+  const source = 'SELECT sequenceNumber AS value FROM deferred_envelopes WHERE chatId = ? AND id = ?';
+  return getValues<number>(database, source, [chatId, envelopeId])[0] ?? null;
 }
 
 export function getDeferredEnvelope(database: Database, envelopeId: string): ChatEnvelope | null {

@@ -67,6 +67,19 @@ test('erases a deferred message that is deleted for everyone', async () => {
   expect(JSON.stringify(dumpTables(mert))).not.toContain('secret');
 });
 
+test('keeps the position of a deferred message that is deleted for everyone', async () => {
+  const { network, deniz, mert, jonas, chatId } = await createGroupWithUnannouncedMember();
+  const messageId = jonas.messages.sendText(chatId, 'first');
+  jonas.messages.sendText(chatId, 'second');
+  await network.settleTraffic();
+  jonas.messages.deleteForEveryone(messageId);
+  await network.settleTraffic();
+
+  await network.setLinkInRange(deniz, mert, true);
+
+  expect(listMessageTexts(mert, chatId)).toEqual([null, 'second']);
+});
+
 test('discards a deferred message when the named revision does not list its sender', async () => {
   const { network, deniz, elif, peer, chatId, snapshot } = await createGroupWithScriptedMember();
   const outsider = new ScriptedPeer(network, 'Oscar');

@@ -2,6 +2,7 @@ import {
   countDeferredBytes,
   deleteDeferredEnvelope,
   getDeferredEnvelope,
+  getDeferredSequenceNumber,
   getDeferredUsage,
   insertDeferredEnvelope,
   listDeferredMessageEnvelopes,
@@ -20,6 +21,17 @@ export function discardDeferredEnvelope({ database, changes }: Transaction, enve
   changes.hasErasedContent = true;
 }
 
+/** Erases the deferred content of the message at once. The tombstone takes its position, to keep sender order. */
+function deferTombstone(transaction: Transaction, tombstone: ChatEnvelope<'delete'>): void {
+  const { database } = transaction;
+  const { messageId } = tombstone.body;
+  const sequenceNumber = getDeferredSequenceNumber(database, tombstone.chatId, messageId);
+  for (const envelope of listDeferredMessageEnvelopes(database, tombstone.chatId, messageId)) {
+    discardDeferredEnvelope(transaction, envelope);
+  }
+  insertDeferredEnvelope(database, tombstone, sequenceNumber);
+}
+
 /** Stores `envelope` until its group changes. Returns false when the sender's quota is exhausted. */
 export function deferEnvelope(transaction: Transaction, envelope: ChatEnvelope): boolean {
   const { database } = transaction;
@@ -29,11 +41,7 @@ export function deferEnvelope(transaction: Transaction, envelope: ChatEnvelope):
   const byteCount = usage.byteCount + countDeferredBytes(envelope);
   if (usage.envelopeCount >= MAX_DEFERRED_ENVELOPES || byteCount > MAX_DEFERRED_BYTES) return false;
 
-  if (envelope.type === 'delete') {
-    for (const deleted of listDeferredMessageEnvelopes(database, envelope.chatId, envelope.body.messageId)) {
-      discardDeferredEnvelope(transaction, deleted);
-    }
-  }
-  insertDeferredEnvelope(database, envelope);
+  if (envelope.type === 'delete') deferTombstone(transaction, envelope);
+  else insertDeferredEnvelope(database, envelope);
   return true;
 }
