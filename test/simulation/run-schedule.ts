@@ -7,11 +7,10 @@ import { getErrorCode } from '@/utils/app-error';
 import { DeviceNetwork } from '../helpers/device-network';
 import { selectSubset } from './actions/action';
 import { createGroup } from './actions/group-actions';
-import { instrumentPhone } from './instrument-phone';
 import { checkAnnotations } from './invariants/annotation-invariants';
 import { checkGroups } from './invariants/group-invariants';
 import { checkMessages } from './invariants/message-invariants';
-import { checkFinalStatuses } from './invariants/status-invariants';
+import { checkFinalStatuses, monitorStatuses } from './invariants/status-invariants';
 import { checkStorage } from './invariants/storage-invariants';
 import { ACTIONS, type Schedule, type Step } from './schedule';
 import { type EventCounts, Simulation } from './simulation';
@@ -24,7 +23,7 @@ async function setUpPhones(simulation: Simulation, schedule: Schedule): Promise<
   const { phoneCount, groupSize, departureMask } = schedule;
   const creator = await simulation.network.addPhone('Phone 0');
   for (let index = 1; index < phoneCount; index++) await simulation.network.addPhone(`Phone ${index}`);
-  for (const phone of simulation.phones) instrumentPhone(simulation, phone);
+  for (const phone of simulation.phones) monitorStatuses(simulation, phone);
   for (const { installId } of selectSubset(simulation.phones, departureMask)) {
     simulation.departureCandidateIds.add(installId);
   }
@@ -52,9 +51,9 @@ function throwLoggedError({ phones }: Simulation): void {
   if (errors.length > 0) throw errors[0];
 }
 
-function disposeNetwork(network: DeviceNetwork): void {
+async function disposeNetwork(network: DeviceNetwork): Promise<void> {
   const devices = network.phones.map((phone) => phone.device);
-  network.dispose();
+  await network.dispose();
   // The garbage collector does not free the WebAssembly memory of a database.
   for (const { databaseStorage } of devices) databaseStorage.deleteDatabase(DATABASE_NAME);
 }
@@ -80,7 +79,7 @@ export async function runSchedule(
     checkAnnotations(simulation);
     checkStorage(simulation);
   } finally {
-    disposeNetwork(network);
+    await disposeNetwork(network);
     clock.uninstall();
   }
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { z } from 'zod';
 
-import { loadSqlJs } from '../helpers/load-sql-js';
+import { loadExclusiveSqlJs } from './load-exclusive-sql-js';
 import { runSchedule } from './run-schedule';
 import { ACTIONS, scheduleArbitrary } from './schedule';
 import type { EventCounts } from './simulation';
@@ -34,7 +34,7 @@ const OUTCOMES = [
 test(
   `keeps every invariant in ${SIMULATION_RUNS} random schedules from seed ${SIMULATION_SEED}`,
   async () => {
-    const sqlJs = await loadSqlJs();
+    const sqlJs = await loadExclusiveSqlJs();
     const eventCounts: EventCounts = {};
 
     await fc.assert(

@@ -2,7 +2,7 @@ import { CHUNK_BYTES } from '@/services/delivery/constants';
 
 import type { Hub } from '../../../dev/hub/hub';
 import type { TestPhone } from '../../helpers/device-network';
-import { instrumentPhone } from '../instrument-phone';
+import { monitorStatuses } from '../invariants/status-invariants';
 import type { Simulation } from '../simulation';
 import { type Action, defineAction, selectItem } from './action';
 
@@ -76,7 +76,7 @@ export const FAULT_ACTIONS = {
     (phone) => [phone],
     async ({ simulation, phone }) => {
       await simulation.network.restartPhone(phone);
-      instrumentPhone(simulation, phone);
+      monitorStatuses(simulation, phone);
     },
   ),
 
