@@ -13,7 +13,8 @@ const SCREENSHOT_VARIANTS: Record<string, PreviewTestOptions['previewOptions']> 
 };
 
 function findChromium(): string {
-  const executablePath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
     .split(path.delimiter)
     .flatMap((directory) => ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));

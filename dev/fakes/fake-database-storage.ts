@@ -56,7 +56,7 @@ export class FakeDatabaseStorage implements DatabaseStorage {
   }
 
   /** Returns the connection that the app has open, without ending it. */
-  getConnection(name: string): Database {
+  getConnection(name: string): FakeDatabase {
     const { connection } = this.getFile(name);
     if (!connection?.isOpen) throw new Error(`Database "${name}" is not open`);
     return connection;

@@ -12,6 +12,8 @@ export function isWriteStatement(source: string): boolean {
 /** One connection to a sql.js database. */
 export class FakeDatabase implements Database {
   isOpen = true;
+  /** The cache only shortens tests: expo-sqlite compiles the statement of every call. */
+  isStatementCacheEnabled = true;
   private readonly statements = new Map<string, Statement>();
 
   constructor(
@@ -27,10 +29,9 @@ export class FakeDatabase implements Database {
 
   runSync(source: string, parameters: SqlValue[]): { changes: number; lastInsertRowId: number } {
     this.executeStatement(source, parameters, (statement) => statement.step());
-    const lastInsertRowId = this.executeStatement('SELECT last_insert_rowid()', [], (statement) => {
-      statement.step();
-      return Number(statement.get()[0]);
-    });
+    const rowIdStatement = this.getCachedStatement('SELECT last_insert_rowid()');
+    const lastInsertRowId = Number(rowIdStatement.get([])[0]);
+    rowIdStatement.reset();
     return { changes: this.engine.getRowsModified(), lastInsertRowId };
   }
 
@@ -60,17 +61,21 @@ export class FakeDatabase implements Database {
     readResult: (statement: Statement) => Result,
   ): Result {
     this.assertExecutable(source);
-    let statement = this.statements.get(source);
-    if (!statement) {
-      statement = this.engine.prepare(source);
-      this.statements.set(source, statement);
-    }
+    const { isStatementCacheEnabled } = this;
+    const statement = isStatementCacheEnabled ? this.getCachedStatement(source) : this.engine.prepare(source);
     try {
       statement.bind(parameters);
       return readResult(statement);
     } finally {
-      statement.reset();
+      if (isStatementCacheEnabled) statement.reset();
+      else statement.free();
     }
+  }
+
+  private getCachedStatement(source: string): Statement {
+    const statement = this.statements.get(source) ?? this.engine.prepare(source);
+    this.statements.set(source, statement);
+    return statement;
   }
 
   private assertOpen(): void {

@@ -42,19 +42,26 @@ const TEXTS = [
   'Where are you?',
 ];
 
-interface HistorySize {
+type TextFactory = (messageNumber: number) => string;
+
+interface HistoryOptions {
   chatCount?: number;
   messageCount?: number;
+  createText?: TextFactory;
+}
+
+function createNumberedText(messageNumber: number): string {
+  return `${TEXTS[messageNumber % TEXTS.length]} #${messageNumber}`;
 }
 
 /**
  * Fills `phone` with `chatCount` direct chats, of which the one with `peer` is the newest and has
- * `messageCount` read messages. Each text ends with its number, as in "#42". Returns that chat's id.
+ * `messageCount` read messages. By default a text ends with its number, as in "#42". Returns that chat's id.
  */
 export function insertLargeHistory(
   phone: TestPhone,
   peer: Person,
-  { chatCount = 500, messageCount = 100_000 }: HistorySize = {},
+  { chatCount = 500, messageCount = 100_000, createText = createNumberedText }: HistoryOptions = {},
 ): string {
   const { clock, random } = phone.device;
   return runTransaction(getDatabase(phone), () => {
@@ -66,13 +73,20 @@ export function insertLargeHistory(
         { installId: createRandomId(random), displayName },
         SHORT_CHAT_MESSAGE_COUNT,
         endTime,
+        createText,
       );
     }
-    return insertChatHistory(phone, peer, messageCount, clock.getTime());
+    return insertChatHistory(phone, peer, messageCount, clock.getTime(), createText);
   });
 }
 
-function insertChatHistory(phone: TestPhone, peer: Person, messageCount: number, endTime: number): string {
+function insertChatHistory(
+  phone: TestPhone,
+  peer: Person,
+  messageCount: number,
+  endTime: number,
+  createText: TextFactory,
+): string {
   const database = getDatabase(phone);
   const chatId = deriveDirectChatId(phone.installId, peer.installId);
   upsertKnownContact(database, peer, endTime);
@@ -85,7 +99,7 @@ function insertChatHistory(phone: TestPhone, peer: Person, messageCount: number,
     const senderId = isOwn ? phone.installId : peer.installId;
     const id = createEnvelopeId(phone.device.random, senderId);
     const sentAt = endTime - (messageCount - messageNumber) * MESSAGE_INTERVAL_MS;
-    const text = `${TEXTS[messageNumber % TEXTS.length]} #${messageNumber}`;
+    const text = createText(messageNumber);
     const sequenceNumber = insertMessage(database, {
       id,
       chatId,

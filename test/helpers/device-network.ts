@@ -1,7 +1,7 @@
 import type { SqlJsStatic } from 'sql.js';
 
 import { DATABASE_NAME } from '@/database/open-database';
-import type { Database } from '@/platform/interfaces';
+import type { Database, PlatformAdapters } from '@/platform/interfaces';
 import { MAX_BACKOFF_MS } from '@/services/connections/constants';
 import { createServices, type Services } from '@/services/create-services';
 import { RECEIPT_TIMEOUT_MS } from '@/services/delivery/constants';
@@ -44,11 +44,12 @@ export class DeviceNetwork {
     this.hub = new Hub(options);
   }
 
-  /** Returns an onboarded phone that is in range of all others. */
-  async addPhone(displayName: string): Promise<TestPhone> {
+  /** Returns an onboarded phone that is in range of all others. `adapters` replace its fakes. */
+  async addPhone(displayName: string, adapters: Partial<PlatformAdapters> = {}): Promise<TestPhone> {
     const deviceId = `device-${this.phones.length + 1}`;
     const { os, seed = 0 } = this.options;
     const device = createFakeDevice({ sqlJs: this.sqlJs, os, seed: `${seed}:${deviceId}` });
+    Object.assign(device, adapters);
     const services = await createServices({ ...device, nearby: this.hub.createModule(deviceId) });
     const { installId } = await services.identity.createIdentity(displayName);
     await services.connections.requestPermission();

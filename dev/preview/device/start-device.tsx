@@ -7,6 +7,7 @@ import { loadBrowserSqlJs, loadSystemFont } from '../load-assets';
 import { connectStorage } from '../storage/connect-storage';
 import { createBrowserAdapters } from './browser-adapters';
 import { simulateFontScale } from './font-scale';
+import { recordStartupTiming } from './startup-timing';
 import './device.css';
 
 export async function startDevice(host: DeviceHost): Promise<void> {
@@ -18,5 +19,6 @@ export async function startDevice(host: DeviceHost): Promise<void> {
   const device = createFakeDevice({ sqlJs, os: host.options.os });
   await connectStorage(device, host.storage);
   const adapters = createBrowserAdapters(device, host);
+  recordStartupTiming(device.databaseStorage);
   registerRootComponent(() => <App adapters={adapters} />);
 }

@@ -1,7 +1,8 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 import type { i18n } from 'i18next';
 import { createI18n } from '@/i18n/create-i18n';
 import type { PreviewOptions } from '../../../dev/preview/options';
+import { loadFirstPhone, loadPreview } from './load-preview';
 import { Phone } from './phone';
 
 export interface PreviewTestOptions {
@@ -21,13 +22,6 @@ interface PreviewFixtures {
   t: i18n['t'];
   /** A test fails unless this ends empty, so one that provokes an error removes it. */
   consoleErrors: string[];
-}
-
-async function loadPreview(page: Page, options: Partial<PreviewOptions>): Promise<void> {
-  // Against `npm run dev`, a file saved during a test would otherwise reload the app.
-  await page.routeWebSocket(/\/(hot|message)\b/, () => {});
-  const parameters = Object.entries(options).map(([name, value]) => [name, String(value)]);
-  await page.goto(`/?${new URLSearchParams(parameters)}`);
 }
 
 export const test = baseTest.extend<PreviewTestOptions & PreviewFixtures>({
@@ -57,13 +51,7 @@ export const test = baseTest.extend<PreviewTestOptions & PreviewFixtures>({
     }),
 
   openPhone: ({ page, previewOptions }, provide) =>
-    provide(async (scenario, options) => {
-      await page.route(/frame=device-[23]/, (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-      await loadPreview(page, { ...previewOptions, ...options, scenario });
-      const phone = new Phone(page, 1);
-      await phone.waitUntilStarted();
-      return phone;
-    }),
+    provide((scenario, options) => loadFirstPhone(page, { ...previewOptions, ...options, scenario })),
 });
 
 export { expect };
