@@ -45,7 +45,7 @@ export function useVoiceRecording({
     state.mode ? undefined : state.drafts.find((candidate) => candidate.chatId === chatId),
   );
 
-  // The composer unmounts when the chat becomes read-only or locked.
+  // The composer unmounts when the chat becomes read-only.
   useEffect(() => () => voiceRecorder.interruptRecording(), [voiceRecorder, chatId]);
 
   async function requestPermission(): Promise<boolean> {

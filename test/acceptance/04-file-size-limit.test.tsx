@@ -1,4 +1,5 @@
-import { attachFile, renderOpenChat } from '../helpers/attachment-steps';
+import { attachFile } from '../helpers/attachment-steps';
+import { renderOpenChat } from '../helpers/chat-steps';
 import { listMessages } from '../helpers/test-network';
 
 test('refuses a 16 MB file with "File exceeds 15 MB" and stores nothing', async () => {

@@ -1,10 +1,12 @@
-import { attachFile, renderOpenChat } from '../helpers/attachment-steps';
+import { attachFile } from '../helpers/attachment-steps';
 import { createTestBytes, getAttachment, sendTestFile } from '../helpers/attachments';
+import { renderOpenChat } from '../helpers/chat-steps';
 import { renderAppWithPeer } from '../helpers/render-app';
 import { listMessages } from '../helpers/test-network';
 
 async function renderIncomingTransfer() {
-  const setup = await renderOpenChat({ linkProfile: 'bluetooth' });
+  const setup = await renderAppWithPeer({ linkProfile: 'bluetooth' });
+  await setup.app.openScreen('Chat', { chatId: setup.chatId });
   await sendTestFile(setup.peer, setup.chatId, { bytes: createTestBytes(512_000) });
   await setup.app.findByText(/^[1-9]\d* KB of 500 KB$/);
   return setup;

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 
-import { attachPhotos, renderOpenChat } from '../helpers/attachment-steps';
+import { attachPhotos } from '../helpers/attachment-steps';
 import { createPickedPhoto, listCacheFiles } from '../helpers/attachments';
+import { renderOpenChat } from '../helpers/chat-steps';
 import { listMessages } from '../helpers/test-network';
 
 const LANDSCAPE = { width: 800, height: 600 };

@@ -1,13 +1,6 @@
 import type { ImageSize } from '@/platform/interfaces';
 
-import type { NetworkOptions } from './device-network';
-import { renderAppWithPeer, type RenderedApp } from './render-app';
-
-export async function renderOpenChat(options?: NetworkOptions) {
-  const setup = await renderAppWithPeer(options);
-  await setup.app.openScreen('Chat', { chatId: setup.chatId });
-  return setup;
-}
+import type { RenderedApp } from './render-app';
 
 export async function attachFile(app: RenderedApp, name: string, sizeBytes: number) {
   app.device.pickers.nextFile = { name, mime: 'application/pdf', bytes: new Uint8Array(sizeBytes) };

@@ -20,7 +20,7 @@ export function TransferFooter({
   children,
 }: TransferFooterProps): ReactElement {
   return (
-    <View style={progress ? styles.footerWithBar : styles.footer}>
+    <View style={(progress ?? status) !== null && styles.spacedFooter}>
       {progress && (
         <ProgressBar
           fraction={progress.fraction}
@@ -38,8 +38,7 @@ export function TransferFooter({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  footer: { marginTop: theme.spacing.xxs },
-  footerWithBar: { gap: theme.spacing.sm, marginTop: theme.spacing.sm },
+  spacedFooter: { gap: theme.spacing.sm, marginTop: theme.spacing.sm },
   lastLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.spacing.sm },
   meta: { marginLeft: 'auto' },
 }));
