@@ -26,6 +26,8 @@ interface MessageBubbleProps {
   message: Message;
   startsCluster?: boolean;
   endsCluster?: boolean;
+  /** Omits the texts that have no background, which would be unreadable on the menu's scrim. */
+  isLifted?: boolean;
   onLongPress?: () => void;
   onQuotePress?: (messageId: string) => void;
   onExpand?: () => void;
@@ -36,6 +38,7 @@ export function MessageBubble({
   message,
   startsCluster = true,
   endsCluster = true,
+  isLifted = false,
   onLongPress,
   onQuotePress,
   onExpand,
@@ -49,13 +52,14 @@ export function MessageBubble({
   const hasQuote = message.replyToId !== null && !deleted;
   const hasText = deleted || Boolean(text);
   const isLargeEmoji = message.kind === 'text' && !isForwarded && !hasQuote && isLargeEmojiText(text ?? '');
+  const hasRetry = message.status === 'failed' && isChatWritable(chat) && !isLifted;
   const meta = hasText ? null : <MessageMeta message={message} color={colors.muted} />;
   const contentProps = { chat, message, colors, meta, onLongPress };
 
   return (
     <View style={styles.container(message.isOwn)}>
       {isLargeEmoji ? (
-        <LargeEmoji message={message} hasSenderName={hasSenderName} />
+        <LargeEmoji message={message} hasSenderName={hasSenderName && !isLifted} />
       ) : (
         <BubbleFrame message={message} hasTail={endsCluster}>
           {(hasSenderName || isForwarded || hasQuote) && (
@@ -85,7 +89,7 @@ export function MessageBubble({
           {hasText && <BubbleText message={message} colors={colors} onExpand={onExpand} />}
         </BubbleFrame>
       )}
-      {message.status === 'failed' && isChatWritable(chat) && <RetryButton messageId={message.id} />}
+      {hasRetry && <RetryButton messageId={message.id} />}
     </View>
   );
 }

@@ -58,6 +58,7 @@ export function LiftedBubble({
     >
       <View style={styles.bubble} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
         <MessageBubble
+          isLifted
           chat={chat}
           message={message}
           startsCluster={target.startsCluster}
