@@ -56,7 +56,7 @@ export function getChat(database: Database, chatId: string): Chat | null {
   );
 }
 
-export function listChats(database: Database): StoredChatListItem[] {
+export function listChats(database: Database, limit: number): StoredChatListItem[] {
   return getJsonRows<StoredChatListItem>(
     database,
     `SELECT json_object(${CHAT_FIELDS},
@@ -72,8 +72,8 @@ export function listChats(database: Database): StoredChatListItem[] {
      LEFT JOIN messages AS latest
        ON latest.sequenceNumber = (SELECT max(sequenceNumber) FROM messages WHERE chatId = chats.id)
      WHERE NOT chats.hidden
-     ORDER BY chats.activityOrder DESC`,
-    [],
+     ORDER BY chats.activityOrder DESC LIMIT ?`,
+    [limit],
   );
 }
 

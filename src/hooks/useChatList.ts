@@ -4,7 +4,8 @@ import type { ChatListItem } from '@/types/chat';
 import { useServices } from './useServices';
 import { useStoredData } from './useStoredData';
 
-export function useChatList(): ChatListItem[] {
+/** Every change to any chat repeats the read, so a screen that stays mounted passes a `limit`. */
+export function useChatList(limit?: number): ChatListItem[] {
   const { chats } = useServices();
-  return useStoredData(queryKeys.chatList, () => chats.listChats());
+  return useStoredData([...queryKeys.chatList, 'items', limit], () => chats.listChats(limit));
 }

@@ -8,9 +8,16 @@ import { SearchResults } from '@/components/search/SearchResults';
 import { Screen } from '@/components/ui/Screen';
 import { useChatList } from '@/hooks/useChatList';
 
+const INITIAL_LIMIT = 30;
+
 export function ChatsScreen(): ReactElement {
-  const chats = useChatList();
+  const [limit, setLimit] = useState(INITIAL_LIMIT);
+  const chats = useChatList(limit);
   const [query, setQuery] = useState<string | null>(null);
+
+  function loadMore(): void {
+    if (chats.length === limit) setLimit(2 * limit);
+  }
 
   if (chats.length === 0 && query === null) {
     return (
@@ -24,7 +31,7 @@ export function ChatsScreen(): ReactElement {
     <Screen>
       {query === null && <ChatsHeader />}
       <SearchBar query={query} onChangeQuery={setQuery} />
-      {query?.trim() ? <SearchResults query={query} chats={chats} /> : <ChatList chats={chats} />}
+      {query?.trim() ? <SearchResults query={query} /> : <ChatList chats={chats} onEndReached={loadMore} />}
     </Screen>
   );
 }

@@ -71,6 +71,13 @@ describe('the chat list', () => {
 
     expect(sender.chats.listChats().map(({ name }) => name)).toEqual(['Elif', 'Jonas']);
   });
+
+  test('returns the newest chats up to the limit', async () => {
+    const { network, sender } = await createConnectedPair();
+    await network.connectPhones(sender, await network.addPhone('Jonas'));
+
+    expect(sender.chats.listChats(1)).toMatchObject([{ name: 'Jonas' }]);
+  });
 });
 
 describe('message pages', () => {

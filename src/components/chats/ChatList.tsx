@@ -12,8 +12,13 @@ import { ChatRow } from './ChatRow';
 import { ChatsBanners } from './ChatsBanners';
 import { NewChatButton } from './NewChatButton';
 
+interface ChatListProps {
+  chats: ChatListItem[];
+  onEndReached: () => void;
+}
+
 /** The last row scrolls clear of the floating button, whose height depends on the text size. */
-export function ChatList({ chats }: { chats: ChatListItem[] }): ReactElement {
+export function ChatList({ chats, onEndReached }: ChatListProps): ReactElement {
   const bottomInset = useBottomInset();
   const [buttonHeight, setButtonHeight] = useState(0);
 
@@ -36,6 +41,7 @@ export function ChatList({ chats }: { chats: ChatListItem[] }): ReactElement {
           paddingHorizontal: spacing.lg,
           paddingBottom: bottomInset + buttonHeight + spacing.lg,
         }}
+        onEndReached={onEndReached}
       />
       <View
         style={styles.floatingButton(bottomInset)}

@@ -9,16 +9,17 @@ import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useChatList } from '@/hooks/useChatList';
 import { useMessageSearch } from '@/hooks/useMessageSearch';
 import { spacing } from '@/theme/tokens';
-import type { ChatListItem } from '@/types/chat';
 
 import { MessageResultRow } from './MessageResultRow';
 import { buildSearchItems, type SearchItem } from './search-items';
 
-export function SearchResults({ query, chats }: { query: string; chats: ChatListItem[] }): ReactElement {
+export function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
+  const chats = useChatList();
   const { messages, terms, isLoading, loadMore } = useMessageSearch(query, useIsFocused());
   const items = useMemo(() => buildSearchItems(query, chats, messages), [query, chats, messages]);
   const listRef = useRef<FlashListRef<SearchItem>>(null);

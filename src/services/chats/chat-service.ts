@@ -12,10 +12,10 @@ import type { ServiceContext } from '../service-context';
 export class ChatService {
   constructor(private readonly context: ServiceContext) {}
 
-  /** Returns the chats by last activity, newest first. */
-  listChats(): ChatListItem[] {
+  /** Returns the chats by last activity, newest first; by default, all of them. */
+  listChats(limit: number = Number.MAX_SAFE_INTEGER): ChatListItem[] {
     const { readReceipts } = this.context.getSettings();
-    return listChats(this.context.database).map(({ recipientStates, ...chat }) => ({
+    return listChats(this.context.database, limit).map(({ recipientStates, ...chat }) => ({
       ...chat,
       lastMessageStatus:
         chat.lastMessage && getVisibleStatus(chat.lastMessage, recipientStates, readReceipts),
