@@ -14,6 +14,8 @@ class ChangeSet {
   readonly outboxRecipientIds = new Set<string>();
   readonly receivedMessageIdsByChatId = new Map<string, string>();
   readonly deletedFilePaths = new Set<string>();
+  /** The chat that this transaction last moved to the top of the chat list. */
+  topChatId: string | null = null;
   hasReplacedOutboxItem = false;
   hasErasedContent = false;
 

@@ -16,9 +16,12 @@ export function appendMessage(
   { database, changes, now }: Transaction,
   message: Omit<NewMessage, 'receivedAt'>,
 ): number {
-  const chatExists = updateChatActivity(database, message.chatId, now);
-  // Two people who met through a group have no direct chat until one of them writes.
-  if (!chatExists) insertDirectChat(database, message.chatId, message.senderId, now);
+  if (changes.topChatId !== message.chatId) {
+    const chatExists = updateChatActivity(database, message.chatId, now);
+    // Two people who met through a group have no direct chat until one of them writes.
+    if (!chatExists) insertDirectChat(database, message.chatId, message.senderId, now);
+    changes.topChatId = message.chatId;
+  }
   changes.addMessage(message.chatId, message.id);
   return insertMessage(database, { ...message, sentAt: Math.min(message.sentAt, now), receivedAt: now });
 }
