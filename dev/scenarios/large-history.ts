@@ -13,7 +13,7 @@ import { runTransaction } from '@/database/transaction';
 import { createEnvelopeId, createRandomId, deriveDirectChatId } from '@/protocol/ids';
 import type { Person } from '@/types/contact';
 import { foldForSearch } from '@/utils/text';
-import { getDatabase, type TestPhone } from '../../test/helpers/device-network';
+import { getDatabase, type SimulatedPhone } from '../network/device-network';
 
 const SHORT_CHAT_MESSAGE_COUNT = 4;
 const MESSAGE_INTERVAL_MS = 2 * 60_000;
@@ -59,7 +59,7 @@ function createNumberedText(messageNumber: number): string {
  * `messageCount` read messages. By default a text ends with its number, as in "#42". Returns that chat's id.
  */
 export function insertLargeHistory(
-  phone: TestPhone,
+  phone: SimulatedPhone,
   peer: Person,
   { chatCount = 500, messageCount = 100_000, createText = createNumberedText }: HistoryOptions = {},
 ): string {
@@ -81,7 +81,7 @@ export function insertLargeHistory(
 }
 
 function insertChatHistory(
-  phone: TestPhone,
+  phone: SimulatedPhone,
   peer: Person,
   messageCount: number,
   endTime: number,

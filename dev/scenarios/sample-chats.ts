@@ -1,16 +1,16 @@
-import type { DeviceNetwork, TestPhone } from '../../test/helpers/device-network';
+import type { DeviceNetwork, SimulatedPhone } from '../network/device-network';
 import { createTrailMap } from '../samples/documents';
 import { Timeline } from './timeline';
 
-type People = Record<'deniz' | 'elif' | 'mert' | 'selin' | 'flightAlex' | 'ferryAlex', TestPhone>;
+type People = Record<'deniz' | 'elif' | 'mert' | 'selin' | 'flightAlex' | 'ferryAlex', SimulatedPhone>;
 
 const TRAIL_MAP_BYTES = 184 * 1024;
 
 /** Gives `deniz` chats of every kind. The people added here have no phone in the preview. */
 export async function createSampleChats(
   network: DeviceNetwork,
-  deniz: TestPhone,
-  elif: TestPhone,
+  deniz: SimulatedPhone,
+  elif: SimulatedPhone,
 ): Promise<void> {
   const people = {
     deniz,

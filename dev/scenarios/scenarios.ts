@@ -1,5 +1,5 @@
 import type { SqlJsStatic } from 'sql.js';
-import { DeviceNetwork } from '../../test/helpers/device-network';
+import { DeviceNetwork } from '../network/device-network';
 import { createFakeDevice, type FakeDevice } from '../fakes/fake-device';
 import { DEVICE_IDS } from '../preview/device-host';
 import type { PreviewOptions } from '../preview/options';

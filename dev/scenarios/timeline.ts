@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import { MAX_VOICE_LEVEL, MAX_VOICE_LEVEL_COUNT } from '@/protocol/limits';
-import type { DeviceNetwork, TestPhone } from '../../test/helpers/device-network';
+import type { DeviceNetwork, SimulatedPhone } from '../network/device-network';
 import { getSpeechLevelDecibels } from '../fakes/fake-audio';
 import type { ExternalFile } from '../fakes/fake-sharing';
 import { createCanvasImageEncoder, importImage } from '../preview/device/browser-images';
@@ -31,18 +31,23 @@ export class Timeline {
     await this.network.advanceTime(DELIVERY_TIME_MS);
   }
 
-  async markRead(chatId: string, readers: TestPhone[]): Promise<void> {
+  async markRead(chatId: string, readers: SimulatedPhone[]): Promise<void> {
     for (const reader of readers) reader.messages.markRead(chatId);
     await this.deliverActions();
   }
 
-  async sendText(sender: TestPhone, chatId: string, text: string, replyToId?: string): Promise<string> {
+  async sendText(sender: SimulatedPhone, chatId: string, text: string, replyToId?: string): Promise<string> {
     const messageId = sender.messages.sendText(chatId, text, replyToId);
     await this.markRead(chatId, [sender]);
     return messageId;
   }
 
-  async sendPhoto(sender: TestPhone, chatId: string, name: PictureName, caption?: string): Promise<string> {
+  async sendPhoto(
+    sender: SimulatedPhone,
+    chatId: string,
+    name: PictureName,
+    caption?: string,
+  ): Promise<string> {
     const { fileSystem, imageEncoder } = sender.device;
     imageEncoder.encodeJpeg = createCanvasImageEncoder(fileSystem).encodeJpeg;
     const photo = await importImage(fileSystem, drawPicture(name));
@@ -52,7 +57,7 @@ export class Timeline {
     return messageId;
   }
 
-  async sendVoice(sender: TestPhone, chatId: string, durationMs: number): Promise<void> {
+  async sendVoice(sender: SimulatedPhone, chatId: string, durationMs: number): Promise<void> {
     const uri = sender.device.fileSystem.writeCacheFile(synthesizeVoice(durationMs), '.m4a');
     const levels = Array.from({ length: MAX_VOICE_LEVEL_COUNT }, (_, index) => {
       const decibels = getSpeechLevelDecibels((durationMs * index) / MAX_VOICE_LEVEL_COUNT);
@@ -62,7 +67,7 @@ export class Timeline {
     await this.markRead(chatId, [sender]);
   }
 
-  async sendFile(sender: TestPhone, chatId: string, { name, mime, bytes }: ExternalFile): Promise<void> {
+  async sendFile(sender: SimulatedPhone, chatId: string, { name, mime, bytes }: ExternalFile): Promise<void> {
     const uri = sender.device.fileSystem.writeCacheFile(bytes);
     await sender.attachments.sendFile(chatId, { uri, name, mime });
     await this.markRead(chatId, [sender]);
@@ -70,10 +75,10 @@ export class Timeline {
 
   /** The keys of `votersByOption` are the options of the poll. */
   async sendPoll(
-    sender: TestPhone,
+    sender: SimulatedPhone,
     chatId: string,
     question: string,
-    votersByOption: Record<string, TestPhone[]>,
+    votersByOption: Record<string, SimulatedPhone[]>,
   ): Promise<void> {
     const messageId = sender.messages.sendPoll(chatId, {
       question,

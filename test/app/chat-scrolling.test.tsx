@@ -1,3 +1,4 @@
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import { insertLargeHistory } from '../../dev/scenarios/large-history';
 import {
   getMessageList,
@@ -8,14 +9,13 @@ import {
   sendText,
   waitForScroll,
 } from '../helpers/chat-steps';
-import type { TestPhone } from '../helpers/device-network';
 import { renderAppWithPeer, type RenderedApp } from '../helpers/render-app';
 import { getStatus, listMessages } from '../helpers/test-network';
 
 /** FlashList's Jest setup gives every row this height, and the list nine times as much. */
 const ROW_HEIGHT = 100;
 
-function sendNumberedTexts(sender: TestPhone, chatId: string, count: number) {
+function sendNumberedTexts(sender: SimulatedPhone, chatId: string, count: number) {
   return Array.from({ length: count }, (_, index) => sender.messages.sendText(chatId, `new #${index + 1}`));
 }
 

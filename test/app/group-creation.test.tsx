@@ -2,11 +2,11 @@ import { MAX_GROUP_MEMBERS, MAX_GROUP_NAME_LENGTH } from '@/protocol/limits';
 import { DECLINE_COOLDOWN_MS } from '@/services/connections/constants';
 import { INVITE_TIMEOUT_MS } from '@/transport/constants';
 
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import { declineInvites } from '../connections/helpers/phone-state';
-import type { TestPhone } from '../helpers/device-network';
 import { renderAppWithPeer, type RenderedApp, renderOnboardedApp } from '../helpers/render-app';
 
-function listGroups(phone: TestPhone) {
+function listGroups(phone: SimulatedPhone) {
   return phone.chats.listChats().filter((chat) => chat.type === 'group');
 }
 

@@ -2,17 +2,17 @@ import { fireEvent } from '@testing-library/react-native';
 
 import { getIdSuffix } from '@/utils/id-suffix';
 
+import type { DeviceNetwork, SimulatedPhone } from '../../dev/network/device-network';
 import { getPeerStatus, listInvites } from '../connections/helpers/phone-state';
-import type { DeviceNetwork, TestPhone } from '../helpers/device-network';
 import { renderApp, renderAppWithPeer, renderOnboardedApp } from '../helpers/render-app';
 
-async function sendInvite(network: DeviceNetwork, inviter: TestPhone, invitee: TestPhone) {
+async function sendInvite(network: DeviceNetwork, inviter: SimulatedPhone, invitee: SimulatedPhone) {
   await network.settleTraffic();
   inviter.connections.invitePeer(invitee.installId);
   await network.settleTraffic();
 }
 
-async function addInviter(network: DeviceNetwork, displayName: string, invitee: TestPhone) {
+async function addInviter(network: DeviceNetwork, displayName: string, invitee: SimulatedPhone) {
   const inviter = await network.addPhone(displayName);
   await sendInvite(network, inviter, invitee);
   return inviter;

@@ -1,3 +1,4 @@
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import {
   createActiveTransfer,
   createPickedPhoto,
@@ -5,7 +6,6 @@ import {
   hashAttachment,
   sendTestFile,
 } from '../helpers/attachments';
-import type { TestPhone } from '../helpers/device-network';
 import {
   countOutboxItems,
   createConnectedPair,
@@ -14,7 +14,7 @@ import {
   listMessages,
 } from '../helpers/test-network';
 
-type SendAttachment = (phone: TestPhone, chatId: string, replyToId?: string) => Promise<string>;
+type SendAttachment = (phone: SimulatedPhone, chatId: string, replyToId?: string) => Promise<string>;
 
 const SENDERS: Record<string, SendAttachment> = {
   photo: async (phone, chatId, replyToId) =>
@@ -23,7 +23,7 @@ const SENDERS: Record<string, SendAttachment> = {
   file: (phone, chatId, replyToId) => sendTestFile(phone, chatId, { replyToId }),
 };
 
-function countFiles(phone: TestPhone) {
+function countFiles(phone: SimulatedPhone) {
   return phone.device.fileSystem.listFileUris().length;
 }
 
@@ -90,7 +90,7 @@ describe.each(Object.entries(SENDERS))('a %s message', (kind, sendAttachment) =>
 });
 
 describe('during a transfer', () => {
-  test.each<[string, (sender: TestPhone, chatId: string, messageId: string) => void]>([
+  test.each<[string, (sender: SimulatedPhone, chatId: string, messageId: string) => void]>([
     ['Delete for everyone', (sender, _chatId, messageId) => sender.messages.deleteForEveryone(messageId)],
     ['Delete for me', (sender, _chatId, messageId) => sender.messages.deleteForMe(messageId)],
     ['Clear chat', (sender, chatId) => sender.chats.clearChat(chatId)],

@@ -2,8 +2,8 @@ import type { BackupErrorCode } from '@/services/backup/backup-error';
 import type { ProgressListener } from '@/services/backup/backup-operation';
 import type { Protection } from '@/services/backup/passphrase-schemas';
 
+import type { DeviceNetwork, SimulatedPhone } from '../../dev/network/device-network';
 import { hashBytes } from '../helpers/attachments';
-import type { DeviceNetwork, TestPhone } from '../helpers/device-network';
 import { dumpTables } from '../helpers/test-network';
 
 export const PROTECTION = { passphrase: 'göl kenarında kamp', hint: 'Where we met' };
@@ -13,7 +13,7 @@ export function matchBackupError(code: BackupErrorCode | 'storageFull') {
 }
 
 export async function createBackupBytes(
-  phone: TestPhone,
+  phone: SimulatedPhone,
   protection: Protection | null = null,
   onProgress: ProgressListener = () => {},
 ) {
@@ -23,7 +23,7 @@ export async function createBackupBytes(
   return bytes;
 }
 
-export function openBytes(phone: TestPhone, bytes: Uint8Array, name = 'backup.zip') {
+export function openBytes(phone: SimulatedPhone, bytes: Uint8Array, name = 'backup.zip') {
   return phone.backup.openRestoreFile({
     uri: phone.device.fileSystem.writeCacheFile(bytes),
     name,
@@ -32,7 +32,7 @@ export function openBytes(phone: TestPhone, bytes: Uint8Array, name = 'backup.zi
 }
 
 export async function stageBytes(
-  phone: TestPhone,
+  phone: SimulatedPhone,
   bytes: Uint8Array,
   passphrase = '',
   onProgress: ProgressListener = () => {},
@@ -42,7 +42,7 @@ export async function stageBytes(
 
 export async function restoreBytes(
   network: DeviceNetwork,
-  phone: TestPhone,
+  phone: SimulatedPhone,
   bytes: Uint8Array,
   passphrase = '',
 ) {
@@ -53,7 +53,7 @@ export async function restoreBytes(
 }
 
 /** Takes `oldPhone` out of use, and restores `bytes` on a new one. */
-export async function restoreOnNewPhone(network: DeviceNetwork, oldPhone: TestPhone, bytes: Uint8Array) {
+export async function restoreOnNewPhone(network: DeviceNetwork, oldPhone: SimulatedPhone, bytes: Uint8Array) {
   await network.setInRange(oldPhone, false);
   const newPhone = await network.addPhone('New phone');
   await restoreBytes(network, newPhone, bytes);
@@ -61,7 +61,7 @@ export async function restoreOnNewPhone(network: DeviceNetwork, oldPhone: TestPh
 }
 
 /** Returns everything that a restore replaces. */
-export function dumpData(phone: TestPhone) {
+export function dumpData(phone: SimulatedPhone) {
   const { databaseStorage, fileSystem } = phone.device;
   const { sqlite_sequence, ...tables } = dumpTables(phone);
   const { lastBackupAt, ...settings } = phone.settings.getSettings();

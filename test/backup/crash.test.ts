@@ -1,8 +1,8 @@
 import { createServices } from '@/services/create-services';
 
+import type { DeviceNetwork, SimulatedPhone } from '../../dev/network/device-network';
 import { readFixture } from '../fixtures/read-fixture';
 import { createTestBytes, sendTestFile } from '../helpers/attachments';
-import type { DeviceNetwork, TestPhone } from '../helpers/device-network';
 import { createConnectedPair } from '../helpers/test-network';
 import { dumpData, openBytes } from './backup-helpers';
 
@@ -13,9 +13,9 @@ const WRITE_METHODS = {
   secureStorage: ['setItem', 'removeItem'],
 };
 
-type Procedure = (network: DeviceNetwork, phone: TestPhone, startCounting: () => void) => Promise<void>;
+type Procedure = (network: DeviceNetwork, phone: SimulatedPhone, startCounting: () => void) => Promise<void>;
 
-async function startServices(network: DeviceNetwork, phone: TestPhone) {
+async function startServices(network: DeviceNetwork, phone: SimulatedPhone) {
   Object.assign(
     phone,
     await createServices({ ...phone.device, nearby: network.hub.createModule(phone.deviceId) }),
@@ -23,7 +23,7 @@ async function startServices(network: DeviceNetwork, phone: TestPhone) {
 }
 
 /** Fails every write after the first `writeCount`, so that no cleanup runs, as in a process that has ended. */
-function failWritesAfter({ device }: TestPhone, writeCount: number) {
+function failWritesAfter({ device }: SimulatedPhone, writeCount: number) {
   let remainingCount = writeCount;
   for (const [storeName, methodNames] of Object.entries(WRITE_METHODS)) {
     for (const methodName of methodNames) {
@@ -36,7 +36,7 @@ function failWritesAfter({ device }: TestPhone, writeCount: number) {
   }
 }
 
-function dumpStores(phone: TestPhone) {
+function dumpStores(phone: SimulatedPhone) {
   const { fileSystem, secureStorage } = phone.device;
   return {
     ...dumpData(phone),

@@ -3,13 +3,13 @@ import { commitDeletion } from '@/services/backup/staged-changes';
 import { createServices } from '@/services/create-services';
 import { SECURE_KEYS } from '@/services/storage-keys';
 
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import { readFixture } from '../fixtures/read-fixture';
 import { createActiveTransfer, createTestBytes, listCacheFiles } from '../helpers/attachments';
-import type { TestPhone } from '../helpers/device-network';
 import { createConnectedPair, dumpTables, getStatus, matchErrorCode } from '../helpers/test-network';
 import { stageBytes } from './backup-helpers';
 
-function listStoredItems(phone: TestPhone) {
+function listStoredItems(phone: SimulatedPhone) {
   const { databaseStorage, fileSystem, keyValueStorage, secureStorage } = phone.device;
   return [
     ...Object.values(dumpTables(phone)).flat(),

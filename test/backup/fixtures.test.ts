@@ -3,8 +3,8 @@ import { MANIFEST_PATH } from '@/services/backup/backup-format';
 import { createServices } from '@/services/create-services';
 import { SECURE_KEYS } from '@/services/storage-keys';
 
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import { readFixture } from '../fixtures/read-fixture';
-import type { TestPhone } from '../helpers/device-network';
 import { createTestNetwork, listMessages } from '../helpers/test-network';
 import { PROTECTION, restoreBytes } from './backup-helpers';
 import { readJsonEntry, readZip } from './zip-helpers';
@@ -29,7 +29,7 @@ const EXPECTED_CHATS = {
   'Lake camp': { messages: [{ poll: { votes: [{ voter: { displayName: 'Elif' } }] } }] },
 };
 
-function readChatsByName(phone: TestPhone) {
+function readChatsByName(phone: SimulatedPhone) {
   return Object.fromEntries(
     phone.chats.listChats().map((chat) => {
       const messages = listMessages(phone, chat.id).filter((message) => message.kind !== 'system');

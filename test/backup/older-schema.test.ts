@@ -1,5 +1,5 @@
+import { getDatabase } from '../../dev/network/device-network';
 import { readFixture } from '../fixtures/read-fixture';
-import { getDatabase } from '../helpers/device-network';
 import { createTestNetwork } from '../helpers/test-network';
 import { restoreBytes } from './backup-helpers';
 

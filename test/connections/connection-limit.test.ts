@@ -1,4 +1,4 @@
-import type { NetworkOptions, TestPhone } from '../helpers/device-network';
+import type { NetworkOptions, SimulatedPhone } from '../../dev/network/device-network';
 import { countOutboxItems, createConnectedPair, listMessageTexts } from '../helpers/test-network';
 import { getPeerStatus, listInvites, recordAttempts } from './helpers/phone-state';
 
@@ -7,14 +7,14 @@ async function createStar(otherCount: number, options?: NetworkOptions) {
   const pair = await createConnectedPair({ connectionLimit: 3, linkProfile: 'bluetooth', ...options });
   const { network, hub, sender: center, recipient: contact, chatId } = pair;
   await network.setInRange(contact, false);
-  const others: TestPhone[] = [];
+  const others: SimulatedPhone[] = [];
   for (let index = 0; index < otherCount; index += 1) {
     const phone = await network.addPhone(`Contact ${index}`);
     await network.connectPhones(center, phone);
     await network.setInRange(phone, false);
     others.push(phone);
   }
-  const moveIntoRange = (phones: TestPhone[]) =>
+  const moveIntoRange = (phones: SimulatedPhone[]) =>
     phones.forEach(({ deviceId }) => hub.setInRange(deviceId, true));
   return { network, hub, center, contact, chatId, others, contacts: [contact, ...others], moveIntoRange };
 }

@@ -1,4 +1,4 @@
-import type { NetworkOptions } from '../helpers/device-network';
+import type { NetworkOptions } from '../../dev/network/device-network';
 import { createConnectedPair, listMessageTexts } from '../helpers/test-network';
 import { declineInvites, getPeerStatus, listInvites, recordAttempts } from './helpers/phone-state';
 

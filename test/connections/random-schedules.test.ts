@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { DeviceNetwork, TestPhone } from '../helpers/device-network';
+import type { DeviceNetwork, SimulatedPhone } from '../../dev/network/device-network';
 import { createTestNetwork } from '../helpers/test-network';
 import { declineInvites, getPeerStatus, listInvites } from './helpers/phone-state';
 
@@ -8,8 +8,8 @@ const NAMES = ['Deniz', 'Elif', 'Mert'];
 
 interface ActionInput {
   network: DeviceNetwork;
-  phone: TestPhone;
-  other: TestPhone;
+  phone: SimulatedPhone;
+  other: SimulatedPhone;
   flag: boolean;
 }
 
@@ -40,7 +40,7 @@ const step = fc.record({
   delayMs: fc.constantFrom(0, 10, 20, 30, 50, 70, 450, 2_000),
 });
 
-function tapEachOther(phone: TestPhone, other: TestPhone) {
+function tapEachOther(phone: SimulatedPhone, other: SimulatedPhone) {
   phone.connections.invitePeer(other.installId);
   other.connections.invitePeer(phone.installId);
 }

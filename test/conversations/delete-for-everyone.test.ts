@@ -1,7 +1,7 @@
 import { DATABASE_NAME } from '@/database/open-database';
 
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import { createPickedPhoto, sendTestFile } from '../helpers/attachments';
-import type { TestPhone } from '../helpers/device-network';
 import { createScriptedPair } from '../helpers/scripted-peer';
 import {
   createConnectedPair,
@@ -14,7 +14,7 @@ import {
 
 const SECRET = 'swordfish';
 
-describe.each<[string, (phone: TestPhone, chatId: string) => string | Promise<string>]>([
+describe.each<[string, (phone: SimulatedPhone, chatId: string) => string | Promise<string>]>([
   ['text', (phone, chatId) => phone.messages.sendText(chatId, SECRET)],
   [
     'edited text',

@@ -1,4 +1,4 @@
-import type { TestPhone } from '../helpers/device-network';
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import { createScriptedPair } from '../helpers/scripted-peer';
 import {
   createConnectedPair,
@@ -7,7 +7,7 @@ import {
   listMessageTexts,
 } from '../helpers/test-network';
 
-describe.each<[string, (phone: TestPhone, chatId: string, messageId: string) => void]>([
+describe.each<[string, (phone: SimulatedPhone, chatId: string, messageId: string) => void]>([
   ['Delete for me', (phone, _chatId, messageId) => phone.messages.deleteForMe(messageId)],
   ['Clear chat', (phone, chatId) => phone.chats.clearChat(chatId)],
 ])('%s', (_action, deleteLocally) => {

@@ -1,4 +1,4 @@
-import type { TestPhone } from '../helpers/device-network';
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import { createConnectedPair } from '../helpers/test-network';
 
 /** Returns a pair that shares the messages a to e. Its functions identify a message by its text. */
@@ -9,10 +9,10 @@ async function createPinBoard() {
   await network.settleTraffic();
   return {
     ...pair,
-    pinMessages(phone: TestPhone, ...texts: string[]) {
+    pinMessages(phone: SimulatedPhone, ...texts: string[]) {
       for (const text of texts) phone.messages.setPinned(messageIds.get(text), true);
     },
-    unpinMessage(phone: TestPhone, text: string) {
+    unpinMessage(phone: SimulatedPhone, text: string) {
       phone.messages.setPinned(messageIds.get(text), false);
     },
     /** Returns the pinned texts of each phone, newest first, as one string. */

@@ -1,15 +1,15 @@
-import type { TestPhone } from '../helpers/device-network';
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import { createScriptedPair } from '../helpers/scripted-peer';
 import { createConnectedPair, dumpTables, matchErrorCode } from '../helpers/test-network';
 
 const POLL = { question: 'Where?', options: ['Lake', 'Ridge', 'Camp'], multi: false };
 
-function listOptionIds(phone: TestPhone, messageId: string) {
+function listOptionIds(phone: SimulatedPhone, messageId: string) {
   return phone.history.getMessage(messageId).poll.options.map(({ id }) => id);
 }
 
 /** Returns the chosen option ids by the name of the voter. */
-function getVotes(phone: TestPhone, messageId: string) {
+function getVotes(phone: SimulatedPhone, messageId: string) {
   const { votes } = phone.history.getMessage(messageId).poll;
   return Object.fromEntries(votes.map(({ voter, optionIds }) => [voter.displayName, optionIds]));
 }

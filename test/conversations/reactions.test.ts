@@ -1,9 +1,9 @@
-import type { TestPhone } from '../helpers/device-network';
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import { createScriptedPair, ScriptedPeer } from '../helpers/scripted-peer';
 import { createDeliveredMessage, matchErrorCode } from '../helpers/test-network';
 
 /** Returns each reaction's emoji by the name of its user. */
-function getReactions(phone: TestPhone, messageId: string) {
+function getReactions(phone: SimulatedPhone, messageId: string) {
   const { reactions } = phone.history.getMessage(messageId);
   return Object.fromEntries(reactions.map(({ user, emoji }) => [user.displayName, emoji]));
 }

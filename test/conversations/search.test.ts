@@ -1,5 +1,5 @@
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import { createPickedPhoto, sendTestFile } from '../helpers/attachments';
-import type { TestPhone } from '../helpers/device-network';
 import { createConnectedPair, createDeliveredMessage } from '../helpers/test-network';
 
 const TEXTS = [
@@ -14,7 +14,7 @@ const TEXTS = [
   'مَرْحَبًا',
 ];
 
-async function searchTexts(phone: TestPhone, query: string, limit?: number) {
+async function searchTexts(phone: SimulatedPhone, query: string, limit?: number) {
   return (await phone.search.searchMessages(query, limit)).map(({ text }) => text);
 }
 

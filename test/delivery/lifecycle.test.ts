@@ -1,7 +1,7 @@
 import { createServices } from '@/services/create-services';
 
+import { getDatabase, type SimulatedPhone } from '../../dev/network/device-network';
 import { createPickedPhoto, sendTestFile } from '../helpers/attachments';
-import { getDatabase, type TestPhone } from '../helpers/device-network';
 import {
   createConnectedPair,
   createDeliveredMessage,
@@ -11,7 +11,7 @@ import {
 
 describe('dispose', () => {
   /** Unlike `restartPhone`, it lets the old services finish their work. */
-  async function recreateServices(hub, phone: TestPhone) {
+  async function recreateServices(hub, phone: SimulatedPhone) {
     await phone.dispose();
     Object.assign(phone, await createServices({ ...phone.device, nearby: hub.createModule(phone.deviceId) }));
   }
@@ -29,7 +29,8 @@ describe('dispose', () => {
     ['file copy', sendTestFile],
     [
       'photo encoding',
-      (phone: TestPhone, chatId: string) => phone.attachments.sendPhotos(chatId, [createPickedPhoto(phone)]),
+      (phone: SimulatedPhone, chatId: string) =>
+        phone.attachments.sendPhotos(chatId, [createPickedPhoto(phone)]),
     ],
   ])('does not lose the message of a pending %s', async (_task, sendAttachment) => {
     const { network, hub, sender, recipient, chatId } = await createConnectedPair();

@@ -1,5 +1,5 @@
+import { getDatabase } from '../../dev/network/device-network';
 import { sendTestFile } from '../helpers/attachments';
-import { getDatabase } from '../helpers/device-network';
 import { createConnectedPair } from '../helpers/test-network';
 
 /** The chat list reads every chat; the other sources are parameters, subqueries or a single row. */

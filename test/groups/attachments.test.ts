@@ -2,6 +2,7 @@ import { createGroupId } from '@/protocol/ids';
 import { MAX_DEFERRED_BYTES } from '@/protocol/limits';
 import { ATTACHMENT_DIRECTORY } from '@/services/attachments/attachment-files';
 
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import {
   createTestBytes,
   getAttachment,
@@ -9,7 +10,6 @@ import {
   hashBytes,
   sendTestFile,
 } from '../helpers/attachments';
-import type { TestPhone } from '../helpers/device-network';
 import { createScriptedPair } from '../helpers/scripted-peer';
 import { getStatus } from '../helpers/test-network';
 import { createConnectedGroup, createGroupWithUnannouncedMember } from './group-network';
@@ -17,7 +17,7 @@ import { createConnectedGroup, createGroupWithUnannouncedMember } from './group-
 /** Takes 10 s on the `bluetooth` profile. */
 const SLOW_FILE_BYTES = 1_000_000;
 
-function listAttachmentFiles({ device: { fileSystem } }: TestPhone) {
+function listAttachmentFiles({ device: { fileSystem } }: SimulatedPhone) {
   return fileSystem.listFileUris(fileSystem.dataDirectoryUri + ATTACHMENT_DIRECTORY);
 }
 

@@ -2,12 +2,12 @@ import { upsertKnownContact } from '@/database/contact-repository';
 import { createRandomId } from '@/protocol/ids';
 import { MAX_GROUP_DESCRIPTION_LENGTH, MAX_GROUP_MEMBERS, MAX_GROUP_NAME_LENGTH } from '@/protocol/limits';
 
-import { getDatabase, type TestPhone } from '../helpers/device-network';
+import { getDatabase, type SimulatedPhone } from '../../dev/network/device-network';
 import { createConnectedPair, matchErrorCode } from '../helpers/test-network';
 import { addContact, GROUP_DETAILS } from './group-network';
 
 /** Stores known contacts whose names are close to the byte limit, and returns their ids. */
-function insertContacts(phone: TestPhone, contactCount: number) {
+function insertContacts(phone: SimulatedPhone, contactCount: number) {
   return Array.from({ length: contactCount }, () => {
     const installId = createRandomId(phone.device.random);
     upsertKnownContact(getDatabase(phone), { installId, displayName: '👍🏽'.repeat(30) }, 0);

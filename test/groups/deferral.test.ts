@@ -4,7 +4,7 @@ import type { ChatEnvelope } from '@/protocol/envelope';
 import { createGroupId } from '@/protocol/ids';
 import { MAX_DEFERRED_BYTES, MAX_DEFERRED_ENVELOPES } from '@/protocol/limits';
 
-import { getDatabase, type TestPhone } from '../helpers/device-network';
+import { getDatabase, type SimulatedPhone } from '../../dev/network/device-network';
 import { createScriptedPair, ScriptedPeer } from '../helpers/scripted-peer';
 import { dumpTables, listMessageTexts } from '../helpers/test-network';
 import {
@@ -14,14 +14,14 @@ import {
   createGroupWithUnannouncedMember,
 } from './group-network';
 
-function insertDeferredEnvelopes(phone: TestPhone, envelopes: object[]) {
+function insertDeferredEnvelopes(phone: SimulatedPhone, envelopes: object[]) {
   const database = getDatabase(phone);
   runTransaction(database, () => {
     for (const envelope of envelopes) insertDeferredEnvelope(database, envelope as ChatEnvelope);
   });
 }
 
-function createUnknownGroupText(phone: TestPhone, peer: ScriptedPeer, text = 'hi') {
+function createUnknownGroupText(phone: SimulatedPhone, peer: ScriptedPeer, text = 'hi') {
   return peer.createTextEnvelope(createGroupId(phone.device.random), text, { groupRevision: 1 });
 }
 

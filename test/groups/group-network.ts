@@ -4,8 +4,8 @@ import {
   type DeviceNetwork,
   getDatabase,
   type NetworkOptions,
-  type TestPhone,
-} from '../helpers/device-network';
+  type SimulatedPhone,
+} from '../../dev/network/device-network';
 import { ScriptedPeer } from '../helpers/scripted-peer';
 import { createTestNetwork, listMessages } from '../helpers/test-network';
 
@@ -13,7 +13,7 @@ export const GROUP_DETAILS = { name: 'Ridge hike', description: 'Saturday' };
 export const RENAMED_DETAILS = { ...GROUP_DETAILS, name: 'Lake hike' };
 
 /** Returns a new phone that `inviter` has met. */
-export async function addContact(network: DeviceNetwork, inviter: TestPhone, displayName: string) {
+export async function addContact(network: DeviceNetwork, inviter: SimulatedPhone, displayName: string) {
   const phone = await network.addPhone(displayName);
   await network.connectPhones(inviter, phone);
   return phone;
@@ -43,16 +43,16 @@ export async function createGroupWithScriptedMember() {
 }
 
 /** Earliest member first. */
-export function listMemberNames(phone: TestPhone, chatId: string) {
+export function listMemberNames(phone: SimulatedPhone, chatId: string) {
   return phone.chats.listMembers(chatId).map((member) => member.displayName);
 }
 
-export function getAdminName(phone: TestPhone, chatId: string) {
+export function getAdminName(phone: SimulatedPhone, chatId: string) {
   return phone.chats.listMembers(chatId).find((member) => member.role === 'admin')?.displayName;
 }
 
 /** Formats each system message as actor, event type and affected members: "Deniz added Mert". */
-export function listSystemEvents(phone: TestPhone, chatId: string) {
+export function listSystemEvents(phone: SimulatedPhone, chatId: string) {
   return listMessages(phone, chatId).flatMap(({ senderName, systemEvent }) => {
     if (!systemEvent) return [];
     const members = 'members' in systemEvent ? systemEvent.members : [];

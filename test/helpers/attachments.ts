@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { createFakeRandomSource } from '../../dev/fakes/fake-crypto';
 import { createFakeImageBytes } from '../../dev/fakes/fake-image-encoder';
-import type { TestPhone } from './device-network';
+import type { SimulatedPhone } from '../../dev/network/device-network';
 import { createConnectedPair } from './test-network';
 
 /** More than one send window, and not a multiple of the chunk size. */
@@ -17,20 +17,20 @@ export function hashBytes(bytes: Uint8Array) {
   return createHash('sha256').update(bytes).digest('hex');
 }
 
-export function getAttachment(phone: TestPhone, messageId: string) {
+export function getAttachment(phone: SimulatedPhone, messageId: string) {
   return phone.history.getMessage(messageId).attachment;
 }
 
-export function hashAttachment(phone: TestPhone, messageId: string) {
+export function hashAttachment(phone: SimulatedPhone, messageId: string) {
   return hashBytes(phone.device.fileSystem.readFile(getAttachment(phone, messageId).uri));
 }
 
-export function listCacheFiles({ device: { fileSystem } }: TestPhone) {
+export function listCacheFiles({ device: { fileSystem } }: SimulatedPhone) {
   return fileSystem.listFileUris(fileSystem.cacheDirectoryUri);
 }
 
 export function sendTestFile(
-  phone: TestPhone,
+  phone: SimulatedPhone,
   chatId: string,
   { bytes = createTestBytes(), name = 'map.pdf', mime = 'application/pdf', replyToId = undefined } = {},
 ) {
@@ -38,11 +38,11 @@ export function sendTestFile(
   return phone.attachments.sendFile(chatId, { uri, name, mime }, replyToId);
 }
 
-export function createPickedPhoto(phone: TestPhone, size = { width: 800, height: 600 }) {
+export function createPickedPhoto(phone: SimulatedPhone, size = { width: 800, height: 600 }) {
   return { ...size, uri: phone.device.fileSystem.writeCacheFile(createFakeImageBytes(size), '.jpg') };
 }
 
-export function createRecording(phone: TestPhone) {
+export function createRecording(phone: SimulatedPhone) {
   const uri = phone.device.fileSystem.writeCacheFile(createTestBytes(), '.m4a');
   return { uri, durationMs: 12_500, levels: [0, 40, 100] };
 }

@@ -1,12 +1,12 @@
 import { upsertKnownContact } from '@/database/contact-repository';
 import { createRandomId } from '@/protocol/ids';
 
+import { type DeviceNetwork, getDatabase, type SimulatedPhone } from '../../dev/network/device-network';
 import { createConnectedGroup, GROUP_DETAILS } from '../groups/group-network';
-import { type DeviceNetwork, getDatabase, type TestPhone } from './device-network';
 import { renderApp } from './render-app';
 
 /** Renders `phone`, and opens the chat of the group that has `GROUP_DETAILS`. */
-export async function renderGroupChat(network: DeviceNetwork, phone: TestPhone) {
+export async function renderGroupChat(network: DeviceNetwork, phone: SimulatedPhone) {
   const app = await renderApp(network, phone);
   await network.settleTraffic();
   await app.press(new RegExp(`^${GROUP_DETAILS.name}`));
@@ -22,7 +22,7 @@ export async function renderGroupInfo(viewer: 'deniz' | 'elif' | 'mert') {
 }
 
 /** Stores known contacts named "Person 01" and upwards, who have no phone. Returns their ids. */
-export function insertContacts(phone: TestPhone, contactCount: number) {
+export function insertContacts(phone: SimulatedPhone, contactCount: number) {
   return Array.from({ length: contactCount }, (_, index) => {
     const installId = createRandomId(phone.device.random);
     const displayName = `Person ${String(index + 1).padStart(2, '0')}`;

@@ -8,7 +8,7 @@ import type { PlatformAdapters } from '@/platform/interfaces';
 import * as servicesModule from '@/services/create-services';
 
 import { createFakeDevice, type FakeDevice } from '../../dev/fakes/fake-device';
-import type { DeviceNetwork, NetworkOptions, TestPhone } from './device-network';
+import type { DeviceNetwork, NetworkOptions, SimulatedPhone } from '../../dev/network/device-network';
 import { loadSqlJs } from './load-sql-js';
 import { renderOnDevice } from './render-on-device';
 import { createTestNetwork } from './test-network';
@@ -17,7 +17,7 @@ import { createTestNetwork } from './test-network';
 const RENDER_TIME_MS = 100;
 
 const os = Platform.OS === 'android' ? 'android' : 'ios';
-const phonesByAdapters = new WeakMap<PlatformAdapters, TestPhone>();
+const phonesByAdapters = new WeakMap<PlatformAdapters, SimulatedPhone>();
 const { createServices } = servicesModule;
 
 // Gives each phone the services that its App creates, so that the network helpers work on a rendered phone too.
@@ -44,7 +44,7 @@ function waitForRender() {
   return jest.advanceTimersByTimeAsync(RENDER_TIME_MS);
 }
 
-async function launchApp({ hub }: DeviceNetwork, phone: TestPhone) {
+async function launchApp({ hub }: DeviceNetwork, phone: SimulatedPhone) {
   const adapters = { ...phone.device, nearby: hub.createModule(phone.deviceId) };
   phonesByAdapters.set(adapters, phone);
   renderOnDevice(phone.deviceId, null);
@@ -56,7 +56,7 @@ async function launchApp({ hub }: DeviceNetwork, phone: TestPhone) {
 }
 
 /** Restarts `phone` as the whole `App`, and returns the same object with queries and user actions added. */
-export async function renderApp(network: DeviceNetwork, phone: TestPhone) {
+export async function renderApp(network: DeviceNetwork, phone: SimulatedPhone) {
   await phone.dispose();
   // From here the App disposes the services, when Testing Library unmounts it.
   phone.dispose = jest.fn();
@@ -99,7 +99,7 @@ export async function renderNewInstall(network: DeviceNetwork, prepareDevice?: (
   const deviceId = `device-${network.phones.length + 1}`;
   const device = createFakeDevice({ sqlJs: await loadSqlJs(), os, seed: deviceId });
   prepareDevice?.(device);
-  const phone = { deviceId, device, async dispose() {} } as TestPhone;
+  const phone = { deviceId, device, async dispose() {} } as SimulatedPhone;
   network.phones.push(phone);
   return renderApp(network, phone);
 }

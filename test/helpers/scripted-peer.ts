@@ -7,7 +7,7 @@ import type { Chunk } from '@/transport/packet-transport';
 import { PeerTransport } from '@/transport/peer-transport';
 
 import { createFakeCipher, createFakeRandomSource } from '../../dev/fakes/fake-crypto';
-import type { DeviceNetwork, NetworkOptions, TestPhone } from './device-network';
+import type { DeviceNetwork, NetworkOptions, SimulatedPhone } from '../../dev/network/device-network';
 import { createTestNetwork } from './test-network';
 
 const transports: PeerTransport[] = [];
@@ -43,14 +43,14 @@ export class ScriptedPeer {
   }
 
   /** `phone` invites this peer. Returns the id of their direct chat. */
-  async connectPhone(phone: TestPhone): Promise<string> {
+  async connectPhone(phone: SimulatedPhone): Promise<string> {
     await this.network.settleTraffic();
     phone.connections.invitePeer(this.installId);
     await this.network.settleTraffic();
     return phone.chats.ensureDirectChat(this.installId);
   }
 
-  isConnected(phone: TestPhone): boolean {
+  isConnected(phone: SimulatedPhone): boolean {
     return this.transport.isConnected(phone.installId);
   }
 
@@ -65,7 +65,7 @@ export class ScriptedPeer {
   }
 
   /** Sends an object as JSON and a string unchanged, then lets the traffic settle. */
-  async sendPackets(phone: TestPhone, ...packets: (object | string)[]): Promise<void> {
+  async sendPackets(phone: SimulatedPhone, ...packets: (object | string)[]): Promise<void> {
     await Promise.all(
       packets.map((packet) =>
         this.transport.send(phone.installId, typeof packet === 'string' ? packet : JSON.stringify(packet)),
@@ -75,17 +75,17 @@ export class ScriptedPeer {
   }
 
   /** Sends `createEnvelope(fields)` and returns its id. */
-  async sendEnvelope(phone: TestPhone, fields: object): Promise<string> {
+  async sendEnvelope(phone: SimulatedPhone, fields: object): Promise<string> {
     const envelope = this.createEnvelope(fields);
     await this.sendPackets(phone, envelope);
     return envelope.id;
   }
 
-  async sendAcknowledgement(phone: TestPhone, body: Acknowledgement): Promise<void> {
+  async sendAcknowledgement(phone: SimulatedPhone, body: Acknowledgement): Promise<void> {
     await this.sendEnvelope(phone, { type: 'receipt', body });
   }
 
-  async sendChunk(phone: TestPhone, chunk: Chunk): Promise<void> {
+  async sendChunk(phone: SimulatedPhone, chunk: Chunk): Promise<void> {
     await this.transport.sendChunk(phone.installId, chunk);
     await this.network.settleTraffic();
   }

@@ -1,6 +1,11 @@
 import type { AppErrorCode } from '@/utils/app-error';
 
-import { DeviceNetwork, getDatabase, type NetworkOptions, type TestPhone } from './device-network';
+import {
+  DeviceNetwork,
+  getDatabase,
+  type NetworkOptions,
+  type SimulatedPhone,
+} from '../../dev/network/device-network';
 import { loadSqlJs } from './load-sql-js';
 
 const networks: DeviceNetwork[] = [];
@@ -35,27 +40,27 @@ export async function createDeliveredMessage(text = 'hi') {
   return { ...pair, messageId };
 }
 
-export function listMessages(phone: TestPhone, chatId: string) {
+export function listMessages(phone: SimulatedPhone, chatId: string) {
   return phone.history.getMessagePage(chatId, { type: 'latest' }, Number.MAX_SAFE_INTEGER).messages;
 }
 
 /** Omits system messages. */
-export function listMessageTexts(phone: TestPhone, chatId: string) {
+export function listMessageTexts(phone: SimulatedPhone, chatId: string) {
   return listMessages(phone, chatId)
     .filter((message) => message.kind !== 'system')
     .map((message) => message.text);
 }
 
-export function countOutboxItems(phone: TestPhone) {
+export function countOutboxItems(phone: SimulatedPhone) {
   return getDatabase(phone).getAllSync('SELECT 1 FROM outbox_items', []).length;
 }
 
-export function getStatus(phone: TestPhone, messageId: string) {
+export function getStatus(phone: SimulatedPhone, messageId: string) {
   return phone.history.getMessage(messageId)?.status;
 }
 
 /** Returns every row of every table, by table name. */
-export function dumpTables(phone: TestPhone) {
+export function dumpTables(phone: SimulatedPhone) {
   const database = getDatabase(phone);
   const tables = database.getAllSync<{ name: string }>(
     "SELECT name FROM sqlite_schema WHERE type = 'table'",

@@ -4,7 +4,7 @@ import type { SqlJsStatic } from 'sql.js';
 import { DATABASE_NAME } from '@/database/open-database';
 import { getErrorCode } from '@/utils/app-error';
 
-import { DeviceNetwork } from '../helpers/device-network';
+import { DeviceNetwork } from '../../dev/network/device-network';
 import { selectSubset } from './actions/action';
 import { createGroup } from './actions/group-actions';
 import { checkAnnotations } from './invariants/annotation-invariants';

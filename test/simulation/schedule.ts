@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { NetworkOptions } from '../helpers/device-network';
+import type { NetworkOptions } from '../../dev/network/device-network';
 import type { Choices } from './actions/action';
 import { FAULT_ACTIONS } from './actions/fault-actions';
 import { GROUP_ACTIONS } from './actions/group-actions';

@@ -1,4 +1,4 @@
-import type { DeviceNetwork, TestPhone } from '../helpers/device-network';
+import type { DeviceNetwork, SimulatedPhone } from '../../dev/network/device-network';
 import { Model } from './model';
 
 /** How often each action took effect and each outcome occurred. */
@@ -18,11 +18,11 @@ export class Simulation {
     private readonly eventCounts: EventCounts,
   ) {}
 
-  get phones(): TestPhone[] {
+  get phones(): SimulatedPhone[] {
     return this.network.phones;
   }
 
-  getPhone(installId: string): TestPhone {
+  getPhone(installId: string): SimulatedPhone {
     const phone = this.phones.find((candidate) => candidate.installId === installId);
     if (!phone) throw new Error(`No phone has installId ${installId}`);
     return phone;

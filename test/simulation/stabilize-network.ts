@@ -1,6 +1,6 @@
 import { listOutboxItems } from '@/database/outbox-repository';
 
-import { getDatabase, type TestPhone } from '../helpers/device-network';
+import { getDatabase, type SimulatedPhone } from '../../dev/network/device-network';
 import { listRetryableMessages, retryMessage } from './actions/message-actions';
 import type { Simulation } from './simulation';
 
@@ -8,7 +8,7 @@ const POLL_INTERVAL_MS = 500;
 /** Several times the longest reconnection backoff. */
 const TIMEOUT_MS = 180_000;
 
-type PhonePair = [TestPhone, TestPhone];
+type PhonePair = [SimulatedPhone, SimulatedPhone];
 
 export function acceptInvites({ phones }: Simulation): void {
   for (const { connections } of phones.filter((phone) => !phone.device.disk.isFull)) {
@@ -37,8 +37,8 @@ async function waitForPairs(simulation: Simulation, listPendingPairs: () => Phon
 
 export function createContacts(
   simulation: Simulation,
-  inviter: TestPhone,
-  invitees: TestPhone[],
+  inviter: SimulatedPhone,
+  invitees: SimulatedPhone[],
 ): Promise<void> {
   return waitForPairs(simulation, () =>
     invitees.map((invitee): PhonePair => [inviter, invitee]).filter(areStrangers),

@@ -1,22 +1,22 @@
 import type { Hub } from '../../../dev/hub/hub';
 import type { ConnectionAttempt } from '../../../dev/hub/hub-connections';
-import type { NetworkOptions, TestPhone } from '../../helpers/device-network';
+import type { NetworkOptions, SimulatedPhone } from '../../../dev/network/device-network';
 import { createTestNetwork } from '../../helpers/test-network';
 
 /** Returns undefined when `phone` does not list `peer`. */
-export function getPeerStatus(phone: TestPhone, peer: TestPhone) {
+export function getPeerStatus(phone: SimulatedPhone, peer: SimulatedPhone) {
   return phone.connections.getState().peers[peer.installId]?.status;
 }
 
-export function listPeers(phone: TestPhone) {
+export function listPeers(phone: SimulatedPhone) {
   return Object.values(phone.connections.getState().peers);
 }
 
-export function listInvites(phone: TestPhone) {
+export function listInvites(phone: SimulatedPhone) {
   return phone.connections.getState().invites;
 }
 
-export function declineInvites(phone: TestPhone) {
+export function declineInvites(phone: SimulatedPhone) {
   listInvites(phone).forEach(({ inviteId }) => phone.connections.declineInvite(inviteId));
 }
 

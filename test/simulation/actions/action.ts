@@ -1,7 +1,7 @@
 import { getMessageHeader } from '@/database/message-repository';
 import type { Chat } from '@/types/chat';
 
-import { getDatabase, type TestPhone } from '../../helpers/device-network';
+import { getDatabase, type SimulatedPhone } from '../../../dev/network/device-network';
 import type { ModelMessage } from '../model';
 import type { Simulation } from '../simulation';
 
@@ -21,7 +21,7 @@ export interface Action {
 
 export interface Selection<Target> {
   simulation: Simulation;
-  phone: TestPhone;
+  phone: SimulatedPhone;
   target: Target;
   variantIndex: number;
 }
@@ -40,7 +40,7 @@ export function selectSubset<Item>(items: Item[], mask: number): Item[] {
 /** The action runs on the first phone, counted from `phoneIndex`, that has a target. */
 export function defineAction<Target>(
   weight: number,
-  listTargets: (phone: TestPhone, simulation: Simulation) => Target[],
+  listTargets: (phone: SimulatedPhone, simulation: Simulation) => Target[],
   performAction: (selection: Selection<Target>) => void | Promise<void>,
 ): Action {
   return {
@@ -58,7 +58,7 @@ export function defineAction<Target>(
   };
 }
 
-export function listWritableChats(phone: TestPhone): Chat[] {
+export function listWritableChats(phone: SimulatedPhone): Chat[] {
   return phone.chats.listChats().filter((chat) => chat.membership === 'active');
 }
 
@@ -68,7 +68,7 @@ export interface MessageTarget {
 }
 
 /** Returns the messages that have content on `phone`, in the chats that it can write to. */
-export function listMessageTargets(phone: TestPhone, { model }: Simulation): MessageTarget[] {
+export function listMessageTargets(phone: SimulatedPhone, { model }: Simulation): MessageTarget[] {
   return listWritableChats(phone).flatMap((chat) =>
     [...model.messages.values()]
       .filter(
@@ -78,6 +78,6 @@ export function listMessageTargets(phone: TestPhone, { model }: Simulation): Mes
   );
 }
 
-export function listOwnMessageTargets(phone: TestPhone, simulation: Simulation): MessageTarget[] {
+export function listOwnMessageTargets(phone: SimulatedPhone, simulation: Simulation): MessageTarget[] {
   return listMessageTargets(phone, simulation).filter(({ message }) => message.senderId === phone.installId);
 }

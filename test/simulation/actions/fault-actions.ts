@@ -1,7 +1,7 @@
 import { CHUNK_BYTES } from '@/services/delivery/constants';
 
 import type { Hub } from '../../../dev/hub/hub';
-import type { TestPhone } from '../../helpers/device-network';
+import type { SimulatedPhone } from '../../../dev/network/device-network';
 import { monitorStatuses } from '../invariants/status-invariants';
 import type { Simulation } from '../simulation';
 import { type Action, defineAction, selectItem } from './action';
@@ -12,14 +12,14 @@ const CLOCK_OFFSETS_MS = [0, -5_000, 30 * DAY_MS, 365 * DAY_MS, -365 * DAY_MS];
 const FAULT_DURATIONS_MS = [15, 200, 2_000, 6_000, 20_000, DAY_MS];
 const AMPLE_DISK_BYTES = 2 ** 30;
 
-function listOtherPhones(phone: TestPhone, { phones }: Simulation): TestPhone[] {
+function listOtherPhones(phone: SimulatedPhone, { phones }: Simulation): SimulatedPhone[] {
   return phones.filter((other) => other !== phone);
 }
 
 /** Defines a fault of `phone`, or of its link to `peer`, that ends after a random duration. */
 function defineTimedFault(
   weight: number,
-  setFault: (isActive: boolean, parts: { hub: Hub; phone: TestPhone; peer: TestPhone }) => void,
+  setFault: (isActive: boolean, parts: { hub: Hub; phone: SimulatedPhone; peer: SimulatedPhone }) => void,
 ): Action {
   return defineAction(weight, listOtherPhones, ({ simulation, phone, target: peer, variantIndex }) => {
     const parts = { hub: simulation.network.hub, phone, peer };

@@ -1,27 +1,27 @@
 import { findMember, requireGroup } from '@/services/groups/group-state';
 import type { Chat } from '@/types/chat';
 
-import { getDatabase, type TestPhone } from '../../helpers/device-network';
+import { getDatabase, type SimulatedPhone } from '../../../dev/network/device-network';
 import type { Simulation } from '../simulation';
 import { defineAction, listWritableChats, selectSubset } from './action';
 import { deleteLocally, listUserMessages } from './message-actions';
 
-function listKnownIds(phone: TestPhone, { phones }: Simulation): string[] {
+function listKnownIds(phone: SimulatedPhone, { phones }: Simulation): string[] {
   return phones.map(({ installId }) => installId).filter((id) => phone.contacts.getContact(id)?.known);
 }
 
-function listAdministeredGroups(phone: TestPhone): Chat[] {
+function listAdministeredGroups(phone: SimulatedPhone): Chat[] {
   return listWritableChats(phone).filter((chat) => chat.adminId === phone.installId);
 }
 
 /** Identifies the membership of `memberId` that `phone` knows of. */
-function getJoinedAt(phone: TestPhone, chatId: string, memberId: string): number {
+function getJoinedAt(phone: SimulatedPhone, chatId: string, memberId: string): number {
   const member = findMember(requireGroup(getDatabase(phone), chatId), memberId);
   if (!member) throw new Error(`memberId ${memberId} is not in chatId ${chatId}`);
   return member.joinedAt;
 }
 
-export function createGroup(simulation: Simulation, creator: TestPhone, memberIds: string[]): void {
+export function createGroup(simulation: Simulation, creator: SimulatedPhone, memberIds: string[]): void {
   const details = { name: simulation.createUniqueText(), description: '' };
   const chatId = creator.groups.createGroup(details, memberIds);
   const joinedAtByMemberId = new Map(

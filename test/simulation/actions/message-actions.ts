@@ -2,7 +2,7 @@ import { listPinnedMessages } from '@/database/message-queries';
 import { MAX_PINS } from '@/protocol/limits';
 import type { Message } from '@/types/message';
 
-import { getDatabase, type TestPhone } from '../../helpers/device-network';
+import { getDatabase, type SimulatedPhone } from '../../../dev/network/device-network';
 import { listMessages } from '../../helpers/test-network';
 import { type ModelMessage, updateAnnotation } from '../model';
 import type { Simulation } from '../simulation';
@@ -16,17 +16,17 @@ import {
   selectSubset,
 } from './action';
 
-export function listUserMessages(phone: TestPhone, chatId: string): Message[] {
+export function listUserMessages(phone: SimulatedPhone, chatId: string): Message[] {
   return listMessages(phone, chatId).filter((message) => message.kind !== 'system');
 }
 
 /** Includes the pins beyond the three that show. */
-export function listPinnedIds(phone: TestPhone, chatId: string): string[] {
+export function listPinnedIds(phone: SimulatedPhone, chatId: string): string[] {
   return listPinnedMessages(getDatabase(phone), chatId).map((message) => message.id);
 }
 
 /** Returns the own messages that failed for a current member. */
-export function listRetryableMessages(phone: TestPhone, simulation: Simulation): ModelMessage[] {
+export function listRetryableMessages(phone: SimulatedPhone, simulation: Simulation): ModelMessage[] {
   return listOwnMessageTargets(phone, simulation)
     .filter(({ message, chat }) =>
       phone.history
@@ -37,7 +37,7 @@ export function listRetryableMessages(phone: TestPhone, simulation: Simulation):
     .filter(({ id }) => phone.history.getMessage(id)?.status === 'failed');
 }
 
-export function retryMessage(phone: TestPhone, message: ModelMessage): void {
+export function retryMessage(phone: SimulatedPhone, message: ModelMessage): void {
   phone.messages.retryMessage(message.id);
   message.isRetried = true;
 }

@@ -3,7 +3,7 @@ import { CHUNK_BYTES, ENVELOPE_BATCH_SIZE, SEND_WINDOW_BYTES } from '@/services/
 import type { Chat } from '@/types/chat';
 
 import { createFakeImageBytes } from '../../../dev/fakes/fake-image-encoder';
-import type { TestPhone } from '../../helpers/device-network';
+import type { SimulatedPhone } from '../../../dev/network/device-network';
 import type { ModelContent } from '../model';
 import { defineAction, listMessageTargets, listWritableChats, type Selection, selectItem } from './action';
 
@@ -12,7 +12,7 @@ const BURST_INTERVAL = 40;
 const FILE_SIZES = [0, 1, CHUNK_BYTES, CHUNK_BYTES + 1, 40_000, SEND_WINDOW_BYTES + 30_000];
 
 /** Repeats the groups, which would otherwise be rare among the direct chats. */
-function listSendTargets(phone: TestPhone): Chat[] {
+function listSendTargets(phone: SimulatedPhone): Chat[] {
   return listWritableChats(phone).flatMap((chat) => (chat.type === 'group' ? [chat, chat, chat] : [chat]));
 }
 

@@ -1,17 +1,17 @@
 import type { Message } from '@/types/message';
 
-import type { TestPhone } from '../../helpers/device-network';
+import type { SimulatedPhone } from '../../../dev/network/device-network';
 import { listPinnedIds } from '../actions/message-actions';
 import type { Model, ModelMessage } from '../model';
 import type { Simulation } from '../simulation';
 import { checkEqual } from './check-equal';
 
-function findUndeletedCopy(phone: TestPhone, message: ModelMessage): Message | null {
+function findUndeletedCopy(phone: SimulatedPhone, message: ModelMessage): Message | null {
   const copy = phone.history.getMessage(message.id);
   return copy && !copy.deleted ? copy : null;
 }
 
-function checkReactionsAndVotes(model: Model, phone: TestPhone, message: ModelMessage): void {
+function checkReactionsAndVotes(model: Model, phone: SimulatedPhone, message: ModelMessage): void {
   if (message.reactions.size === 0 && message.votes.size === 0) return;
   const copy = findUndeletedCopy(phone, message);
   if (!copy) return;
@@ -46,12 +46,12 @@ function checkPin({ model, phones }: Simulation, message: ModelMessage): void {
 }
 
 /** The order decides which three pins show. */
-function checkPinOrder(model: Model, chatId: string, first: TestPhone, second: TestPhone): void {
+function checkPinOrder(model: Model, chatId: string, first: SimulatedPhone, second: SimulatedPhone): void {
   const firstIds = listPinnedIds(first, chatId);
   const secondIds = listPinnedIds(second, chatId);
   const sharedIds = firstIds.filter((id) => {
     const message = model.getMessage(id);
-    const isGuaranteed = ({ installId }: TestPhone) =>
+    const isGuaranteed = ({ installId }: SimulatedPhone) =>
       message.pin && model.isAnnotationGuaranteed(message, message.pin, installId);
     return secondIds.includes(id) && isGuaranteed(first) && isGuaranteed(second);
   });

@@ -1,6 +1,6 @@
 import { listDeferredEnvelopes } from '@/database/envelope-repository';
 
-import { getDatabase } from '../../helpers/device-network';
+import { getDatabase } from '../../../dev/network/device-network';
 import type { ModelGroup } from '../model';
 import type { Simulation } from '../simulation';
 import { checkEqual } from './check-equal';

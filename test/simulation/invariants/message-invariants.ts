@@ -1,7 +1,7 @@
 import type { Chat } from '@/types/chat';
 import type { Message } from '@/types/message';
 
-import type { TestPhone } from '../../helpers/device-network';
+import type { SimulatedPhone } from '../../../dev/network/device-network';
 import { listUserMessages } from '../actions/message-actions';
 import type { Model, ModelMessage } from '../model';
 import type { Simulation } from '../simulation';
@@ -16,7 +16,7 @@ function checkContent(subject: string, actual: Message, expected: ModelMessage):
   checkEqual(`The edited mark of ${subject}`, actual.editedAt !== null, expected.isEdited);
 }
 
-function checkCopies(simulation: Simulation, phone: TestPhone, storedMessages: Message[]): void {
+function checkCopies(simulation: Simulation, phone: SimulatedPhone, storedMessages: Message[]): void {
   const { model } = simulation;
   const { installId } = phone;
   for (const message of model.messages.values()) {
@@ -37,7 +37,11 @@ function checkCopies(simulation: Simulation, phone: TestPhone, storedMessages: M
   }
 }
 
-function checkSenderOrder({ model, phones }: Simulation, phone: TestPhone, storedMessages: Message[]): void {
+function checkSenderOrder(
+  { model, phones }: Simulation,
+  phone: SimulatedPhone,
+  storedMessages: Message[],
+): void {
   // A message that a departure or a cancellation dropped can return at the end, as a retry or a tombstone.
   const orderedMessages = storedMessages.filter(({ id, deleted }) => {
     const message = model.getMessage(id);
@@ -52,7 +56,7 @@ function checkSenderOrder({ model, phones }: Simulation, phone: TestPhone, store
   }
 }
 
-function checkUnreadCount(model: Model, phone: TestPhone, chat: Chat, storedMessages: Message[]): void {
+function checkUnreadCount(model: Model, phone: SimulatedPhone, chat: Chat, storedMessages: Message[]): void {
   const unreadMessages = storedMessages.filter(
     ({ id, isOwn, deleted }) => !isOwn && !deleted && !model.getMessage(id).readerIds.has(phone.installId),
   );

@@ -4,13 +4,16 @@ import { getMessageHeader } from '@/database/message-repository';
 import { getEnvelopeFile } from '@/services/attachments/attachment-files';
 import type { MessageStatus } from '@/types/message';
 
-import { getDatabase, type TestPhone } from '../../helpers/device-network';
+import { getDatabase, type SimulatedPhone } from '../../../dev/network/device-network';
 import type { ModelMessage } from '../model';
 import type { Simulation } from '../simulation';
 import { checkEqual } from './check-equal';
 
 /** `stored` and `deferred` include every byte of an attachment. */
-function getCopyState(phone: TestPhone, messageId: string): 'stored' | 'deferred' | 'incomplete' | 'missing' {
+function getCopyState(
+  phone: SimulatedPhone,
+  messageId: string,
+): 'stored' | 'deferred' | 'incomplete' | 'missing' {
   const database = getDatabase(phone);
   if (getMessageHeader(database, messageId)) {
     return getAttachment(database, messageId)?.complete === false ? 'incomplete' : 'stored';
@@ -57,7 +60,7 @@ function checkStatusesAreNotAhead(simulation: Simulation, message: ModelMessage)
 }
 
 /** Checks each status of `phone` at the moment it changes, until the next restart. A violation is logged. */
-export function monitorStatuses(simulation: Simulation, phone: TestPhone): void {
+export function monitorStatuses(simulation: Simulation, phone: SimulatedPhone): void {
   phone.events.on('dataChanged', ({ messageIds }) => {
     try {
       for (const messageId of messageIds) {

@@ -1,12 +1,12 @@
 import { ATTACHMENT_DIRECTORY } from '@/services/attachments/attachment-files';
 
-import type { TestPhone } from '../../helpers/device-network';
+import type { SimulatedPhone } from '../../../dev/network/device-network';
 import { dumpTables } from '../../helpers/test-network';
 import type { Model } from '../model';
 import type { Simulation } from '../simulation';
 import { checkEqual } from './check-equal';
 
-function checkAttachments(model: Model, phone: TestPhone): void {
+function checkAttachments(model: Model, phone: SimulatedPhone): void {
   const { fileSystem } = phone.device;
   const orphanedUris = new Set(fileSystem.listFileUris(fileSystem.dataDirectoryUri + ATTACHMENT_DIRECTORY));
   for (const { id, kind, chatId, senderId, bytes } of model.messages.values()) {
@@ -28,7 +28,7 @@ function checkAttachments(model: Model, phone: TestPhone): void {
   checkEqual(`openHandleCount on ${phone.displayName}`, fileSystem.openHandleCount, 0);
 }
 
-function checkErasure(model: Model, phone: TestPhone): void {
+function checkErasure(model: Model, phone: SimulatedPhone): void {
   // A forwarded copy has the text of its original, and each outlives the deletion of the other.
   const erasedTexts = [...model.messages.values()]
     .filter((message) => message.isDeleted && !message.forwarded && !message.hasForwardedCopy)

@@ -6,8 +6,8 @@ import { MAX_BACKOFF_MS } from '@/services/connections/constants';
 import { createServices, type Services } from '@/services/create-services';
 import { RECEIPT_TIMEOUT_MS } from '@/services/delivery/constants';
 
-import { createFakeDevice, type FakeDevice } from '../../dev/fakes/fake-device';
-import { Hub, type HubOptions } from '../../dev/hub/hub';
+import { createFakeDevice, type FakeDevice } from '../fakes/fake-device';
+import { Hub, type HubOptions } from '../hub/hub';
 
 /** Long enough for discovery, a first reconnection and the delivery of a short queue. */
 const SETTLE_TIME_MS = 3_000;
@@ -15,7 +15,7 @@ const WAIT_STEP_MS = 5;
 const WAIT_TIMEOUT_MS = 60_000;
 
 /** The running services of one fake device. A restart replaces the services in place. */
-export interface TestPhone extends Services {
+export interface SimulatedPhone extends Services {
   deviceId: string;
   installId: string;
   displayName: string;
@@ -27,14 +27,14 @@ export interface NetworkOptions extends HubOptions {
   seed?: string | number;
 }
 
-export function getDatabase(phone: TestPhone): Database {
+export function getDatabase(phone: SimulatedPhone): Database {
   return phone.device.databaseStorage.getConnection(DATABASE_NAME);
 }
 
 /** Runs the real services of several phones on one hub, in simulated time. */
 export class DeviceNetwork {
   readonly hub: Hub;
-  readonly phones: TestPhone[] = [];
+  readonly phones: SimulatedPhone[] = [];
 
   constructor(
     private readonly sqlJs: SqlJsStatic,
@@ -45,7 +45,7 @@ export class DeviceNetwork {
   }
 
   /** Returns an onboarded phone that is in range of all others. `adapters` replace its fakes. */
-  async addPhone(displayName: string, adapters: Partial<PlatformAdapters> = {}): Promise<TestPhone> {
+  async addPhone(displayName: string, adapters: Partial<PlatformAdapters> = {}): Promise<SimulatedPhone> {
     const deviceId = `device-${this.phones.length + 1}`;
     const { os, seed = 0 } = this.options;
     const device = createFakeDevice({ sqlJs: this.sqlJs, os, seed: `${seed}:${deviceId}` });
@@ -76,7 +76,7 @@ export class DeviceNetwork {
   }
 
   /** `invitee` accepts an invite from `inviter`. Returns the id of their direct chat. */
-  async connectPhones(inviter: TestPhone, invitee: TestPhone): Promise<string> {
+  async connectPhones(inviter: SimulatedPhone, invitee: SimulatedPhone): Promise<string> {
     await this.settleTraffic();
     inviter.connections.invitePeer(invitee.installId);
     await this.acceptInvites([invitee]);
@@ -84,7 +84,7 @@ export class DeviceNetwork {
   }
 
   /** Accepts every invite that prompts on `phones`, until none is left. */
-  async acceptInvites(phones: TestPhone[] = this.phones): Promise<void> {
+  async acceptInvites(phones: SimulatedPhone[] = this.phones): Promise<void> {
     await this.settleTraffic();
     const promptedPhones = phones.filter((phone) => phone.connections.getState().invites.length > 0);
     for (const { connections } of promptedPhones) {
@@ -93,18 +93,18 @@ export class DeviceNetwork {
     if (promptedPhones.length > 0) await this.acceptInvites(phones);
   }
 
-  async setInRange(phone: TestPhone, inRange: boolean): Promise<void> {
+  async setInRange(phone: SimulatedPhone, inRange: boolean): Promise<void> {
     this.hub.setInRange(phone.deviceId, inRange);
     await this.settleTraffic();
   }
 
-  async setLinkInRange(first: TestPhone, second: TestPhone, inRange: boolean): Promise<void> {
+  async setLinkInRange(first: SimulatedPhone, second: SimulatedPhone, inRange: boolean): Promise<void> {
     this.hub.setLinkInRange(first.deviceId, second.deviceId, inRange);
     await this.settleTraffic();
   }
 
   /** Kills the process and starts it again. Simulated time does not advance. */
-  async restartPhone(phone: TestPhone): Promise<void> {
+  async restartPhone(phone: SimulatedPhone): Promise<void> {
     const nearby = this.hub.createModule(phone.deviceId);
     const { disk } = phone.device;
     const wasFull = disk.isFull;
