@@ -73,7 +73,7 @@ test('new chat and kinds of text', async ({ openScenario, t }) => {
   await capturePhone(deniz, 'chat-storage-full');
 });
 
-test('edited, deleted and blocked', async ({ openPhone, t }) => {
+test('edited, deleted, forwarded and blocked', async ({ openPhone, t }) => {
   const deniz = await openPhone('sample');
   await openChat(deniz, 'Elif');
   await swipeRight(getBubble(deniz, 'Can you grab the torch too?'));
@@ -90,6 +90,13 @@ test('edited, deleted and blocked', async ({ openPhone, t }) => {
   await deniz.longPress(getBubble(deniz, 'Got it'));
   await deniz.getButton(t('actions.menu.edit')).click();
   await capturePhone(deniz, 'chat-editing');
+  await deniz.getButton(t('chat.composer.cancelEdit')).click();
+
+  await deniz.longPress(getBubble(deniz, 'Got it'));
+  await deniz.getButton(t('actions.menu.forward')).click();
+  await deniz.app.getByRole('checkbox', { name: /^Elif/ }).click();
+  await deniz.getButton(t('actions.forward.send')).click();
+  await capturePhone(deniz, 'chat-forwarded');
 
   await deniz.getButton(t('chat.header.chatInfo')).click();
   await deniz.getButton(t('settings.blocked.blockPerson', { name: 'Elif' })).click();

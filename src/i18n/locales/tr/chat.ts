@@ -59,7 +59,7 @@ export const chat: Translation<'chat'> = {
     tooLongHint: 'Kısalt ya da parça parça gönder.',
   },
   readOnly: {
-    blocked: '{{name}} engellendiği için mesajlaşamazsınız.',
+    blocked: '{{name}} adlı kişiyi engelledin.',
     unblock: 'Engeli kaldır',
     removed: 'Bu gruptan çıkarıldığın için mesaj gönderemezsin.',
     left: 'Bu gruptan ayrıldığın için mesaj gönderemezsin.',
