@@ -52,6 +52,16 @@ export function updateAttachmentState(
   ]);
 }
 
+/** Returns the ids of the messages from `senderId` whose attachment is neither complete nor failed. */
+export function listPendingAttachmentIds(database: Database, senderId: string): string[] {
+  return getValues<string>(
+    database,
+    `SELECT messageId AS value FROM attachments CROSS JOIN messages ON messages.id = messageId
+     WHERE NOT complete AND failure IS NULL AND senderId = ?`,
+    [senderId],
+  );
+}
+
 export function listChatAttachmentPaths(database: Database, chatId: string): string[] {
   return getValues<string>(
     database,

@@ -86,6 +86,7 @@ CREATE TABLE attachments (
   complete INTEGER NOT NULL,
   failure TEXT
 ) STRICT;
+CREATE INDEX incomplete_attachments ON attachments (failure) WHERE NOT complete;
 
 CREATE TABLE polls (
   messageId TEXT PRIMARY KEY REFERENCES messages (id) ON DELETE CASCADE,

@@ -57,6 +57,12 @@ export function listOutboxItems(
   );
 }
 
+export function hasOutboxItems(database: Database, recipientId: string): boolean {
+  return (
+    database.getFirstSync('SELECT 1 FROM outbox_items WHERE recipientId = ? LIMIT 1', [recipientId]) !== null
+  );
+}
+
 export function getOutboxItem(
   database: Database,
   recipientId: string,

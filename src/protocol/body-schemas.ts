@@ -23,6 +23,12 @@ function hasUniqueValues(values: string[]): boolean {
   return new Set(values).size === values.length;
 }
 
+export const helloSchema = z.object({
+  displayName: displayNameSchema,
+  /** True when the sender has nothing queued for the receiver, so no attachment byte is still to come. */
+  isOutboxEmpty: z.boolean().optional(),
+});
+
 const attachmentSchema = z.object({
   fileName: fileNameSchema,
   mime: mimeSchema,

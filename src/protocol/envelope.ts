@@ -4,6 +4,7 @@ import { countUtf8Bytes } from '@/utils/text';
 
 import {
   groupSnapshotSchema,
+  helloSchema,
   idSchema,
   leaveSchema,
   messageContentSchema,
@@ -13,7 +14,7 @@ import {
 } from './body-schemas';
 import { isIdOfSender } from './ids';
 import { MAX_ENVELOPE_BYTES, PROTOCOL_VERSION } from './limits';
-import { displayNameSchema, emojiSchema, messageTextSchema } from './text-schemas';
+import { emojiSchema, messageTextSchema } from './text-schemas';
 
 const headerSchema = z.object({
   v: z.literal(PROTOCOL_VERSION),
@@ -28,7 +29,7 @@ const headerSchema = z.object({
 const referenceSchema = z.object({ messageId: idSchema });
 
 const envelopeSchema = z.discriminatedUnion('type', [
-  headerSchema.extend({ type: z.literal('hello'), body: z.object({ displayName: displayNameSchema }) }),
+  headerSchema.extend({ type: z.literal('hello'), body: helloSchema }),
   headerSchema.extend({
     type: z.literal('msg'),
     body: z.discriminatedUnion('kind', [messageContentSchema, leaveSchema]),

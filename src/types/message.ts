@@ -34,7 +34,8 @@ export interface MessageSummary {
 }
 
 export type TransferState = 'pending' | 'sending' | 'done' | 'failed';
-export type TransferFailure = 'storageFull' | 'invalidData';
+/** `aborted` means that the sender no longer offers the remaining bytes. */
+export type TransferFailure = 'storageFull' | 'invalidData' | 'aborted';
 
 export interface Attachment extends AttachmentMetadata {
   uri: string;

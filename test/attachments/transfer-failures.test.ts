@@ -63,6 +63,19 @@ describe('from a faulty sender', () => {
     expect(getAttachment(phone, messageId).transfer).toBe('pending');
     expect(phone.device.fileSystem.listFileUris()).toEqual([]);
   });
+
+  test("does not fail someone else's attachment when its own outbox is empty", async () => {
+    const { network, phone, messageId } = await createAnnouncedFile();
+    const otherPeer = new ScriptedPeer(network, 'Trudy');
+    await otherPeer.connectPhone(phone);
+
+    await otherPeer.sendEnvelope(phone, {
+      type: 'hello',
+      body: { displayName: 'Trudy', isOutboxEmpty: true },
+    });
+
+    expect(getAttachment(phone, messageId).transfer).toBe('pending');
+  });
 });
 
 test('fails a message whose recipient reports an offset beyond the file', async () => {
@@ -86,6 +99,28 @@ test('fails a message whose file is missing, and sends the next one', async () =
 
   expect(getAttachment(sender, missingId)).toMatchObject({ transfer: 'failed', isFileMissing: true });
   expect(getStatus(sender, nextId)).toBe('delivered');
+});
+
+test("fails the recipient's copy when the sender's file is missing", async () => {
+  const { network, sender, recipient, chatId } = await createConnectedPair();
+  const messageId = await sendTestFile(sender, chatId);
+
+  sender.device.fileSystem.deleteFile(getAttachment(sender, messageId).uri);
+  await network.settleTraffic();
+
+  expect(getAttachment(recipient, messageId)).toMatchObject({ transfer: 'failed', failure: 'aborted' });
+});
+
+test("does not fail the recipient's copy of a file that waits behind another after a reconnection", async () => {
+  const { network, sender, recipient, chatId } = await createConnectedPair({ linkProfile: 'bluetooth' });
+  await sendTestFile(sender, chatId, { bytes: createTestBytes(1_000_000) });
+  const waitingId = await sendTestFile(sender, chatId);
+  await network.settleTraffic();
+
+  await network.setInRange(recipient, false);
+  await network.setInRange(recipient, true);
+
+  expect(getAttachment(recipient, waitingId).transfer).toBe('pending');
 });
 
 test('fails a message at the fifth transfer that ends without new bytes', async () => {

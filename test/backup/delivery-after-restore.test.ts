@@ -1,4 +1,14 @@
-import { createActiveTransfer, getAttachment, hashAttachment, hashBytes } from '../helpers/attachments';
+import { updateAttachmentState } from '@/database/attachment-repository';
+
+import { getDatabase } from '../../dev/network/device-network';
+import {
+  createActiveTransfer,
+  createTestBytes,
+  getAttachment,
+  hashAttachment,
+  hashBytes,
+  sendTestFile,
+} from '../helpers/attachments';
 import { countOutboxItems, createConnectedPair, getStatus, listMessageTexts } from '../helpers/test-network';
 import { createBackupBytes, restoreBytes, restoreOnNewPhone } from './backup-helpers';
 
@@ -93,5 +103,44 @@ describe('after a restore of an older backup', () => {
 
     expect(listMessageTexts(recipient, chatId).at(-1)).toBe('ping');
     expect(listMessageTexts(sender, chatId)).toEqual(['queued in the backup', 'ping', 'pong']);
+  });
+});
+
+describe('after a restore, a partly received file that its sender no longer offers', () => {
+  test('fails when the transfer completed after the backup', async () => {
+    const { network, sender, recipient, messageId } = await createPartialTransfer();
+    const backupBytes = await createBackupBytes(recipient);
+    await network.setLinkInRange(sender, recipient, true);
+
+    await restoreBytes(network, recipient, backupBytes);
+    await network.settleTraffic();
+
+    expect(getAttachment(recipient, messageId)).toMatchObject({ transfer: 'failed', failure: 'aborted' });
+  });
+
+  test("fails when the sender's backup is older than the message", async () => {
+    const { network, sender, recipient, chatId } = await createConnectedPair({ linkProfile: 'bluetooth' });
+    sender.messages.sendText(chatId, 'queued in the backup');
+    const backupBytes = await createBackupBytes(sender);
+    const messageId = await sendTestFile(sender, chatId, { bytes: createTestBytes(1_000_000) });
+    await network.settleTraffic();
+
+    await restoreBytes(network, sender, backupBytes);
+    await network.settleTraffic();
+
+    expect(getAttachment(recipient, messageId)).toMatchObject({ transfer: 'failed', failure: 'aborted' });
+  });
+
+  test('is complete when its last byte arrived while the backup was written', async () => {
+    const { network, sender, recipient, chatId } = await createConnectedPair();
+    const messageId = await sendTestFile(sender, chatId);
+    await network.settleTraffic();
+    // A backup reads the rows before the files.
+    updateAttachmentState(getDatabase(recipient), messageId, { complete: false, failure: null });
+
+    await restoreBytes(network, recipient, await createBackupBytes(recipient));
+    await network.settleTraffic();
+
+    expect(getAttachment(recipient, messageId).transfer).toBe('done');
   });
 });

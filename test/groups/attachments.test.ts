@@ -93,3 +93,44 @@ test('removes a partial file whose sender left and deleted the chat', async () =
   expect(elif.history.getMessage(messageId)).toMatchObject({ deleted: true });
   expect(listAttachmentFiles(elif)).toEqual([]);
 });
+
+describe('when the recipient departs during a transfer', () => {
+  /** Mert has a part of a file from Elif. */
+  async function createActiveGroupTransfer() {
+    const group = await createConnectedGroup({ linkProfile: 'bluetooth' });
+    const messageId = await sendTestFile(group.elif, group.chatId, {
+      bytes: createTestBytes(SLOW_FILE_BYTES),
+    });
+    await group.network.settleTraffic();
+    return { ...group, messageId };
+  }
+
+  test('a leave fails the partial file', async () => {
+    const { network, mert, chatId, messageId } = await createActiveGroupTransfer();
+
+    mert.groups.leaveGroup(chatId);
+    await network.settleTraffic();
+
+    expect(getAttachment(mert, messageId)).toMatchObject({ transfer: 'failed', failure: 'aborted' });
+  });
+
+  test('a removal fails the partial file while its sender is out of range', async () => {
+    const { network, deniz, elif, mert, chatId, messageId } = await createActiveGroupTransfer();
+    await network.setInRange(elif, false);
+
+    deniz.groups.removeMember(chatId, mert.installId);
+    await network.settleTraffic();
+
+    expect(getAttachment(mert, messageId)).toMatchObject({ transfer: 'failed', failure: 'aborted' });
+  });
+
+  test('the partial file stays failed after a re-add', async () => {
+    const { network, deniz, mert, chatId, messageId } = await createActiveGroupTransfer();
+    deniz.groups.removeMember(chatId, mert.installId);
+
+    deniz.groups.addMembers(chatId, [mert.installId]);
+    await network.settleTraffic();
+
+    expect(getAttachment(mert, messageId)).toMatchObject({ transfer: 'failed', failure: 'aborted' });
+  });
+});

@@ -1,4 +1,4 @@
-import { listOutboxItems } from '@/database/outbox-repository';
+import { hasOutboxItems } from '@/database/outbox-repository';
 
 import { getDatabase, type SimulatedPhone } from '../../dev/network/device-network';
 import { listRetryableMessages, retryMessage } from './actions/message-actions';
@@ -50,7 +50,7 @@ function drainOutboxes(simulation: Simulation): Promise<void> {
     simulation.phones.map((peer): PhonePair => [phone, peer]),
   );
   return waitForPairs(simulation, () =>
-    pairs.filter(([phone, peer]) => listOutboxItems(getDatabase(phone), peer.installId, 0, 1).length > 0),
+    pairs.filter(([phone, peer]) => hasOutboxItems(getDatabase(phone), peer.installId)),
   );
 }
 

@@ -1,4 +1,8 @@
-import { getAttachment, updateAttachmentState } from '@/database/attachment-repository';
+import {
+  getAttachment,
+  listPendingAttachmentIds,
+  updateAttachmentState,
+} from '@/database/attachment-repository';
 import { getDeferredEnvelope } from '@/database/envelope-repository';
 import { getMessageHeader } from '@/database/message-repository';
 import type { Acknowledgement } from '@/protocol/body-schemas';
@@ -49,9 +53,21 @@ export class AttachmentReceiver {
       this.sendAcknowledgement({ status: 'rejected', envelopeIds: [messageId] });
     } else {
       // A chunk at another offset is not stored; the answer tells the sender where to resume.
-      if (byteOffset === (getStoredSize(this.channel.context, file.localPath) ?? 0))
-        this.storeChunk(file, byteOffset, bytes);
+      if (byteOffset === this.getStoredOffset(file)) this.storeChunk(file, byteOffset, bytes);
       if (this.acknowledgeStoredBytes(file) === 'delivered') this.reporter.reportEnd();
+    }
+  }
+
+  /** Ends the wait for every file of the peer. Call it when the peer has nothing more to send. */
+  settlePendingFiles(): void {
+    const { context, peerId } = this.channel;
+    const files = listPendingAttachmentIds(context.database, peerId).flatMap(
+      (messageId) => this.findIncompleteFile(messageId) ?? [],
+    );
+    for (const file of files) {
+      // A backup reads its rows before its files, so a restored file can be complete while its row is not.
+      const complete = getStoredSize(context, file.localPath) === file.sizeBytes;
+      runBackgroundTask(context, () => this.saveState(file, complete, complete ? null : 'aborted'));
     }
   }
 
@@ -71,6 +87,10 @@ export class AttachmentReceiver {
     if (!attachment || attachment.complete) return null;
     const { localPath, metadata, failure } = attachment;
     return { chatId: message.chatId, messageId, localPath, sizeBytes: metadata.sizeBytes, failure };
+  }
+
+  private getStoredOffset({ localPath }: IncomingFile): number {
+    return getStoredSize(this.channel.context, localPath) ?? 0;
   }
 
   private createFile({ localPath }: IncomingFile): void {
@@ -97,8 +117,8 @@ export class AttachmentReceiver {
   }
 
   private acknowledgeStoredBytes(file: IncomingFile): 'progress' | 'delivered' {
-    const { messageId, localPath, sizeBytes } = file;
-    const byteOffset = getStoredSize(this.channel.context, localPath) ?? 0;
+    const { messageId, sizeBytes } = file;
+    const byteOffset = this.getStoredOffset(file);
     if (byteOffset < sizeBytes) {
       this.sendAcknowledgement({ status: 'progress', messageId, byteOffset });
       return 'progress';

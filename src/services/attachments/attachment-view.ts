@@ -1,3 +1,4 @@
+import { getChatAddress } from '@/database/chat-queries';
 import type { StoredMessage } from '@/database/message-queries';
 import type { Attachment, MessageStatus, TransferState } from '@/types/message';
 
@@ -10,14 +11,20 @@ function getTransferState(hasFailed: boolean, isDone: boolean, transferredBytes:
   return transferredBytes > 0 ? 'sending' : 'pending';
 }
 
+/** Each sender drops its items for a former member, even a sender who is out of range and cannot report that. */
+function isFormerMember({ database }: ServiceContext, chatId: string): boolean {
+  return getChatAddress(database, chatId)?.membership !== 'active';
+}
+
 /** Derives the transfer state: from the outbox for an own message, from the stored file for an incoming one. */
 export function createAttachmentView(
   context: ServiceContext,
-  { attachment, isOwn, outboxByteOffset }: StoredMessage,
+  { attachment, chatId, isOwn, outboxByteOffset }: StoredMessage,
   status: MessageStatus | null,
 ): Attachment | null {
   if (!attachment) return null;
-  const { localPath, metadata, complete, failure } = attachment;
+  const { localPath, metadata, complete } = attachment;
+  const failure = !complete && isFormerMember(context, chatId) ? 'aborted' : attachment.failure;
   const storedSize = getStoredSize(context, localPath);
   const hasFailed = status === 'failed' || failure !== null;
   const isDone = !hasFailed && (isOwn ? outboxByteOffset === null : complete);

@@ -1,4 +1,4 @@
-import { listOutboxItems } from '@/database/outbox-repository';
+import { hasOutboxItems } from '@/database/outbox-repository';
 import type { InviteKind } from '@/transport/records';
 
 import type { ConnectionContext } from './connection-context';
@@ -13,7 +13,7 @@ export function allowsAutomaticInvites(context: ConnectionContext, peer: Peer): 
 }
 
 export function hasQueuedItems({ database }: ConnectionContext, peer: Peer): boolean {
-  return listOutboxItems(database, peer.installId, 0, 1).length > 0;
+  return hasOutboxItems(database, peer.installId);
 }
 
 export function getNeed(context: ConnectionContext, peer: Peer): Need {

@@ -1,4 +1,9 @@
-import { deleteOutboxItems, listOutboxItems, type OutboxItem } from '@/database/outbox-repository';
+import {
+  deleteOutboxItems,
+  hasOutboxItems,
+  listOutboxItems,
+  type OutboxItem,
+} from '@/database/outbox-repository';
 import {
   markReceiptsDelivered,
   markReceiptsFailed,
@@ -38,6 +43,12 @@ export class OutboxSender {
 
   hasOutstandingBytes(): boolean {
     return this.windowBytes > 0;
+  }
+
+  /** A cancelled item counts until it is settled, because the peer may not have stored its envelope yet. */
+  isEmpty(): boolean {
+    const { context, peerId } = this.channel;
+    return this.sentItems.size === 0 && !hasOutboxItems(context.database, peerId);
   }
 
   /** Restarts from the first item, to find one that replaced an item behind the cursor. */

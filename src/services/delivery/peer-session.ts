@@ -21,12 +21,12 @@ export class PeerSession {
   private readonly attachmentSender: AttachmentSender;
   private readonly attachmentReceiver: AttachmentReceiver;
   private readonly envelopeReceiver: EnvelopeReceiver;
+  /** True while the peer may be waiting for attachment bytes that this device will not send. */
+  private mustReportEmptyOutbox = true;
 
   constructor(private readonly channel: PeerChannel) {
     this.outboxSender = new OutboxSender(channel, () => this.startReceiptTimeout());
-    this.attachmentSender = new AttachmentSender(channel, (messageId) =>
-      this.outboxSender.settleItems([messageId], 'failed'),
-    );
+    this.attachmentSender = new AttachmentSender(channel, (messageId) => this.failTransfer(messageId));
     this.attachmentReceiver = new AttachmentReceiver(channel);
     this.envelopeReceiver = new EnvelopeReceiver(channel, this.attachmentReceiver);
   }
@@ -39,7 +39,10 @@ export class PeerSession {
   sendHello(): void {
     this.channel.runTask(() => {
       const identity = getIdentity(this.channel.context.database);
-      if (identity) this.channel.sendPayload({ type: 'hello', body: { displayName: identity.displayName } });
+      if (!identity) return;
+      const isOutboxEmpty = this.outboxSender.isEmpty();
+      if (isOutboxEmpty) this.mustReportEmptyOutbox = false;
+      this.channel.sendPayload({ type: 'hello', body: { displayName: identity.displayName, isOutboxEmpty } });
     });
   }
 
@@ -71,6 +74,7 @@ export class PeerSession {
     const { envelope } = result;
     if (envelope.type === 'hello') {
       this.storePeerName(envelope.body.displayName);
+      if (envelope.body.isOutboxEmpty) this.attachmentReceiver.settlePendingFiles();
     } else if (envelope.type === 'receipt' && envelope.body.status !== 'read') {
       this.handleAcknowledgement(envelope.body);
     } else if (isChatEnvelope(envelope)) {
@@ -88,6 +92,11 @@ export class PeerSession {
     });
   }
 
+  private failTransfer(messageId: string): void {
+    this.outboxSender.settleItems([messageId], 'failed');
+    this.mustReportEmptyOutbox = true;
+  }
+
   private handleAcknowledgement(acknowledgement: Acknowledgement): void {
     if (acknowledgement.status === 'progress') {
       const { messageId, byteOffset } = acknowledgement;
@@ -102,6 +111,7 @@ export class PeerSession {
     }
     this.outboxSender.sendBatch();
     this.attachmentSender.sendChunks();
+    if (this.mustReportEmptyOutbox && this.outboxSender.isEmpty()) this.sendHello();
 
     this.channel.cancelTimer('receiptTimeout');
     if (this.outboxSender.hasOutstandingBytes() || this.attachmentSender.hasOutstandingBytes()) {
