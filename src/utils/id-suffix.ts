@@ -1,11 +1,8 @@
+import type { Person } from '@/types/contact';
+
 import { foldForSearch } from './text';
 
 const MIN_SUFFIX_LENGTH = 4;
-
-interface NamedPerson {
-  installId: string;
-  displayName: string;
-}
 
 /** Returns the last `length` hex digits of `installId` in upper case. */
 export function getIdSuffix(installId: string, length: number = MIN_SUFFIX_LENGTH): string {
@@ -13,7 +10,7 @@ export function getIdSuffix(installId: string, length: number = MIN_SUFFIX_LENGT
 }
 
 /** Names that differ only in case or diacritics are easy to confuse, so they form one group. */
-function groupInstallIdsByName(people: readonly NamedPerson[]): string[][] {
+function groupInstallIdsByName(people: readonly Person[]): string[][] {
   const installIdsByName = new Map<string, Set<string>>();
   for (const { installId, displayName } of people) {
     const name = foldForSearch(displayName);
@@ -40,11 +37,11 @@ function getSuffixesByInstallId(groups: string[][]): Map<string, string> {
 }
 
 /** Returns everyone's suffix by installId. A suffix grows until no person of the same name shares it. */
-export function getIdSuffixes(people: readonly NamedPerson[]): Map<string, string> {
+export function getIdSuffixes(people: readonly Person[]): Map<string, string> {
   return getSuffixesByInstallId(groupInstallIdsByName(people));
 }
 
 /** Like `getIdSuffixes`, but has entries only for the people who share a name. */
-export function getSameNameSuffixes(people: readonly NamedPerson[]): Map<string, string> {
+export function getSameNameSuffixes(people: readonly Person[]): Map<string, string> {
   return getSuffixesByInstallId(groupInstallIdsByName(people).filter((group) => group.length > 1));
 }
