@@ -69,6 +69,17 @@ test('forwards a poll without its votes', async () => {
   expect(recipient.history.getMessage(copyId).poll).toMatchObject({ question: 'Where?', votes: [] });
 });
 
+test('counts a vote in a forwarded poll for the copy only, although the option ids are the same', async () => {
+  const { network, sender, recipient, chatId, messageId, lakeId } = await createDeliveredPoll();
+  const [copyId] = await sender.messages.forwardMessage(messageId, [chatId]);
+
+  sender.messages.setVote(copyId, [lakeId]);
+  await network.settleTraffic();
+
+  expect(recipient.history.getMessage(copyId).poll.votes).toHaveLength(1);
+  expect(recipient.history.getMessage(messageId).poll.votes).toEqual([]);
+});
+
 test.each([
   ['an empty question', { question: ' ' }, 'invalidInput'],
   ['a question of 201 characters', { question: 'q'.repeat(201) }, 'textTooLong'],
