@@ -7,6 +7,7 @@ import { buildNearbyItems, type NearbyItem } from '@/components/nearby/nearby-it
 import { NearbyHelpCard, NearbyHelpSheet } from '@/components/nearby/NearbyHelp';
 import { NearbyOverview } from '@/components/nearby/NearbyOverview';
 import { NearbyPersonRow } from '@/components/nearby/NearbyPersonRow';
+import { useIsSustained } from '@/components/nearby/useIsSustained';
 import { Button } from '@/components/ui/Button';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { Screen } from '@/components/ui/Screen';
@@ -14,7 +15,6 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useContacts } from '@/hooks/useContacts';
-import { useIsSustained } from '@/hooks/useIsSustained';
 import { useNearby } from '@/hooks/useNearby';
 import { useOpenDirectChat } from '@/hooks/useOpenChat';
 import { spacing } from '@/theme/tokens';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { BackupFailure } from '@/components/backup/BackupFailure';
 import { RestoreConfirmation } from '@/components/backup/RestoreConfirmation';
 import { RestoreFileForm } from '@/components/backup/RestoreFileForm';
+import { useRestore } from '@/components/backup/useRestore';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { useRestore } from '@/hooks/useRestore';
 
 export function RestoreScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { AppStatus, PlatformAdapters } from '@/platform/interfaces';
+import type { PlatformAdapters } from '@/platform/interfaces';
 import type { NearbyState } from '@/services/connections/nearby-state';
 import { createServices, type Services } from '@/services/create-services';
 import type { Settings } from '@/services/settings/settings';
@@ -17,7 +17,6 @@ export interface AppRuntime {
   services: Services;
   queryClient: QueryClient;
   stores: {
-    appStatus: MirrorStore<AppStatus>;
     lock: LockStore;
     nearby: MirrorStore<NearbyState>;
     settings: MirrorStore<Settings>;
@@ -30,13 +29,11 @@ export interface AppRuntime {
 
 export async function createAppRuntime(adapters: PlatformAdapters): Promise<AppRuntime> {
   const services = await createServices(adapters);
-  const { appState } = adapters;
   const { connections, events, settings } = services;
 
   const queryClient = createQueryClient();
   const unsubscribeQueryClient = subscribeQueryClient(queryClient, events);
   const stores = {
-    appStatus: createMirrorStore(appState.getStatus(), (setState) => appState.subscribe(setState)),
     lock: createLockStore(adapters, services),
     nearby: createMirrorStore(connections.getState(), (setState) => events.on('nearbyChanged', setState)),
     settings: createMirrorStore(settings.getSettings(), (setState) => events.on('settingsChanged', setState)),

@@ -1,4 +1,4 @@
-import { formatInstallId } from '@/utils/format-install-id';
+import { formatInstallId } from '@/components/chat-info/format-install-id';
 
 import { getPeerStatus } from '../connections/helpers/phone-state';
 import { renderAppWithPeer } from '../helpers/render-app';

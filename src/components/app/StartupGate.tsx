@@ -6,11 +6,11 @@ import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { useAdapters } from '@/hooks/useAdapters';
 import { RestartContext } from '@/hooks/useRestartServices';
 import { RuntimeContext } from '@/hooks/useServices';
-import { useStartup } from '@/hooks/useStartup';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { StartupFailure } from './StartupFailure';
 import { StartupProgress } from './StartupProgress';
+import { useStartup } from './useStartup';
 
 /** Renders `children` while the services run. An error in startup or in `children` replaces them. */
 export function StartupGate({ children }: PropsWithChildren): ReactElement {

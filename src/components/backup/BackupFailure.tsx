@@ -6,8 +6,9 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { IconTile } from '@/components/ui/IconTile';
-import type { BackupFailureCode } from '@/hooks/useBackupOperation';
 import type { IconName } from '@/theme/icon-name';
+
+import type { BackupFailureCode } from './useBackupOperation';
 
 /** A wrong passphrase is shown at its field. */
 type ScreenFailureCode = Exclude<BackupFailureCode, 'wrongPassphrase'>;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
-import { useLockAuthorization } from '@/hooks/useLockAuthorization';
 import { useRestartServices } from '@/hooks/useRestartServices';
 import { useServices } from '@/hooks/useServices';
 
 import { DeletionConfirmationSheet } from './DeletionConfirmationSheet';
+import { useLockAuthorization } from './useLockAuthorization';
 
 export function DeleteAllDataSheet({
   visible,

@@ -12,16 +12,16 @@ import { PersonRow } from '@/components/ui/PersonRow';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { useContentSummary } from '@/hooks/useContentSummary';
-import { useContentTexts } from '@/hooks/useContentTexts';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOptionalIdentity } from '@/hooks/useIdentity';
-import type { Restore } from '@/hooks/useRestore';
 import type { RestoreSummary } from '@/services/backup/backup-service';
 import { getIdSuffix } from '@/utils/id-suffix';
 
 import { BackupHeading } from './BackupHeading';
+import { useContentSummary } from './useContentSummary';
+import { useContentTexts } from './useContentTexts';
+import type { Restore } from './useRestore';
 
 const CONSEQUENCES = [
   { name: 'newerChanges', icon: 'time' },

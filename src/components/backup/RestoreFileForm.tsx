@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import type { Restore } from '@/hooks/useRestore';
 import type { RestoreFile } from '@/services/backup/backup-service';
 import { restoreFormSchema } from '@/services/backup/passphrase-schemas';
 
@@ -17,6 +16,7 @@ import { BackupFileCard } from './BackupFileCard';
 import { BackupHeading } from './BackupHeading';
 import { BackupProgressFooter } from './BackupProgressFooter';
 import { PassphraseField } from './PassphraseField';
+import type { Restore } from './useRestore';
 
 /** Asks for the passphrase of an encrypted `file`, and shows the progress of checking any file. */
 export function RestoreFileForm({ file, restore }: { file: RestoreFile; restore: Restore }): ReactElement {

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { OptionRow } from '@/components/ui/OptionRow';
-import { UnsentMessagesBanner } from '@/components/ui/UnsentMessagesBanner';
 import { useAction } from '@/hooks/useAction';
 import { useNotices } from '@/hooks/useNotices';
 import { useServices } from '@/hooks/useServices';
 import type { Chat } from '@/types/chat';
+
+import { UnsentMessagesBanner } from './UnsentMessagesBanner';
 
 export function ClearChatRow({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation();

@@ -12,8 +12,9 @@ import { useAdapters } from '@/hooks/useAdapters';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { useNotices } from '@/hooks/useNotices';
 import type { Person } from '@/types/contact';
-import { formatInstallId } from '@/utils/format-install-id';
 import { joinLabel } from '@/utils/join-label';
+
+import { formatInstallId } from './format-install-id';
 
 /** The largest scale at which a line of four groups fits a 320-point phone. */
 const MAX_ID_FONT_SCALE = 1.35;

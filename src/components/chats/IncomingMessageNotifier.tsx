@@ -6,9 +6,9 @@ import { useNotices } from '@/hooks/useNotices';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useSameNameSuffix } from '@/hooks/useSameNameSuffix';
 import { useSetting } from '@/hooks/useSetting';
-import { type UnseenMessage, useUnseenMessage } from '@/hooks/useUnseenMessage';
 
 import { buildMessagePreview, formatPreviewText } from './chat-preview';
+import { type UnseenMessage, useUnseenMessage } from './useUnseenMessage';
 
 export function IncomingMessageNotifier(): null {
   const { t } = useTranslation();

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AvailabilityBanner } from '@/components/nearby/AvailabilityBanner';
+import { InviteRow } from '@/components/nearby/InviteRow';
 import { NearbyHelpSheet } from '@/components/nearby/NearbyHelp';
 import { Button } from '@/components/ui/Button';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
-import { InviteRow } from '@/components/ui/InviteRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useContacts } from '@/hooks/useContacts';
 import { useNearby } from '@/hooks/useNearby';

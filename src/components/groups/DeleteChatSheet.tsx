@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnsentMessagesBanner } from '@/components/chat-info/UnsentMessagesBanner';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
-import { UnsentMessagesBanner } from '@/components/ui/UnsentMessagesBanner';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useServices } from '@/hooks/useServices';

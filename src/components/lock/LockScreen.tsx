@@ -7,7 +7,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { useUnlockPrompt } from '@/hooks/useUnlockPrompt';
+
+import { useUnlockPrompt } from './useUnlockPrompt';
 
 interface LockScreenProps {
   scope: 'app' | 'chat';

@@ -6,10 +6,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import { useIsLargeText } from '@/hooks/useFontScale';
-import type { InvitePrompt } from '@/hooks/useInvitePrompt';
 import { useNotices } from '@/hooks/useNotices';
 import { useServices } from '@/hooks/useServices';
 import type { Person } from '@/types/contact';
+
+import type { InvitePrompt } from './useInvitePrompt';
 
 interface InviteButtonsProps {
   prompt: InvitePrompt;

@@ -10,11 +10,11 @@ import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIsLargeText } from '@/hooks/useFontScale';
-import { type InvitePrompt, useInvitePrompt } from '@/hooks/useInvitePrompt';
 import { useServices } from '@/hooks/useServices';
 
 import { InviteButtons } from './InviteButtons';
 import { InviterId } from './InviterId';
+import { type InvitePrompt, useInvitePrompt } from './useInvitePrompt';
 
 function describePrompt(t: TFunction, { invite, phase }: InvitePrompt): { title: string; text: string } {
   const { displayName: name, sharedGroupName: groupName, isKnown } = invite;

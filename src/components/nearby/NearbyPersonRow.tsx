@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 
-import { InviteRow } from '@/components/ui/InviteRow';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { useAdapters } from '@/hooks/useAdapters';
 import { usePeerStatus, usePresenceText } from '@/hooks/usePresence';
 import { useServices } from '@/hooks/useServices';
 
+import { InviteRow } from './InviteRow';
 import type { ListedPerson } from './nearby-items';
 
 interface NearbyPersonRowProps extends ListedPerson {

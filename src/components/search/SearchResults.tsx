@@ -10,11 +10,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useChatList } from '@/hooks/useChatList';
-import { useMessageSearch } from '@/hooks/useMessageSearch';
 import { spacing } from '@/theme/tokens';
 
 import { MessageResultRow } from './MessageResultRow';
 import { buildSearchItems, type SearchItem } from './search-items';
+import { useMessageSearch } from './useMessageSearch';
 
 export function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();

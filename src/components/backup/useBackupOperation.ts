@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 
+import { useAdapters } from '@/hooks/useAdapters';
+import { useServices } from '@/hooks/useServices';
 import { type BackupErrorCode, getBackupErrorCode } from '@/services/backup/backup-error';
 import type { BackupProgress, ProgressListener } from '@/services/backup/backup-operation';
 import { getErrorCode } from '@/utils/app-error';
-
-import { useAdapters } from './useAdapters';
-import { useServices } from './useServices';
 
 const KEEP_AWAKE_TAG = 'backup';
 

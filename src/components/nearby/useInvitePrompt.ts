@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
+import { useAdapters } from '@/hooks/useAdapters';
+import { useIsContentVisible } from '@/hooks/useIsContentVisible';
+import { useNearby } from '@/hooks/useNearby';
+import { useServiceEvent } from '@/hooks/useServiceEvent';
 import type { IncomingInvite } from '@/services/connections/nearby-state';
 
-import { useAdapters } from './useAdapters';
-import { useIsContentVisible } from './useIsContentVisible';
 import { useIsSustained } from './useIsSustained';
-import { useNearby } from './useNearby';
-import { useServiceEvent } from './useServiceEvent';
 
 /** A tap within this time was meant for whatever was on screen before the invite. */
 const ANSWER_DELAY_MS = 600;

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useIsContentVisible } from '@/hooks/useIsContentVisible';
+import { useRouteStack } from '@/hooks/useRouteStack';
+import { useServices } from '@/hooks/useServices';
 import type { Chat } from '@/types/chat';
 import type { Message } from '@/types/message';
 import { createThrottle } from '@/utils/throttle';
-
-import { useIsContentVisible } from './useIsContentVisible';
-import { useRouteStack } from './useRouteStack';
-import { useServices } from './useServices';
 
 /** A queue flush delivers many messages a second, and each notice is also spoken. */
 const MIN_NOTICE_INTERVAL_MS = 1_000;

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ContentSummary } from '@/database/backup-export';
-
-import { useFormatters } from './useFormatters';
+import { useFormatters } from '@/hooks/useFormatters';
 
 interface ContentTexts {
   chats: string;

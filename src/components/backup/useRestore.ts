@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAction } from '@/hooks/useAction';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useRestartServices } from '@/hooks/useRestartServices';
+import { useServices } from '@/hooks/useServices';
+import { useSystemActivity } from '@/hooks/useSystemActivity';
 import type { RestoreFile, RestoreSummary } from '@/services/backup/backup-service';
 
-import { useAction } from './useAction';
-import { useAdapters } from './useAdapters';
 import { type BackupOperationState, useBackupOperation } from './useBackupOperation';
 import { useLockAuthorization } from './useLockAuthorization';
-import { useRestartServices } from './useRestartServices';
-import { useServices } from './useServices';
-import { useSystemActivity } from './useSystemActivity';
 
 export interface Restore extends Pick<BackupOperationState, 'progress' | 'failure'> {
   file: RestoreFile | null;

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { AppText } from '@/components/ui/AppText';
+import { PersonRow } from '@/components/ui/PersonRow';
 import type { NearbyPeer, PeerStatus } from '@/services/connections/nearby-state';
 import type { ColorName } from '@/theme/themes';
 import { joinLabel } from '@/utils/join-label';
-
-import { AppText } from './AppText';
-import { PersonRow } from './PersonRow';
 
 const STATUS_COLORS: Partial<Record<PeerStatus, ColorName>> = {
   declined: 'error',

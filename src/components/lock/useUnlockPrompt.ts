@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
+import { useLockState } from '@/hooks/useLock';
+import { useStores } from '@/hooks/useServices';
 import type { PromptResult } from '@/stores/lock.store';
-
-import { useLockState } from './useLock';
-import { useStores } from './useServices';
 
 interface UnlockPrompt {
   /** Undefined before and during a prompt. */

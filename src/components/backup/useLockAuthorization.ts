@@ -1,5 +1,5 @@
-import { useAuthentication } from './useAuthentication';
-import { useServices } from './useServices';
+import { useAuthentication } from '@/hooks/useAuthentication';
+import { useServices } from '@/hooks/useServices';
 
 /** For an action on all data. It authenticates when the app lock is on or a chat is locked. */
 export function useLockAuthorization(): (promptMessage: string) => Promise<boolean> {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Banner } from './Banner';
+import { Banner } from '@/components/ui/Banner';
 
 /** Warns, within a confirmation, of the queued messages that it cancels. */
 export function UnsentMessagesBanner({ queuedCount }: { queuedCount: number }): ReactElement | null {

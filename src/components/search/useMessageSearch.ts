@@ -1,11 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useServices } from '@/hooks/useServices';
 import { queryKeys } from '@/stores/query-keys';
 import type { MessageSearchResult } from '@/types/message';
 import { splitSearchTerms } from '@/utils/text';
-
-import { useServices } from './useServices';
 
 const PAGE_SIZE = 50;
 const NO_RESULTS = { messages: [], terms: [] };

@@ -2,13 +2,12 @@ import type { i18n } from 'i18next';
 import { useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { I18nContext } from 'react-i18next';
 
+import { useAdapters } from '@/hooks/useAdapters';
 import type { PlatformAdapters } from '@/platform/interfaces';
 import type { Settings } from '@/services/settings/settings';
 import { type AppRuntime, createAppRuntime } from '@/stores/app-runtime';
 import { applyTheme } from '@/theme/apply-theme';
 import { loadFonts } from '@/theme/load-fonts';
-
-import { useAdapters } from './useAdapters';
 
 type StartupState =
   { status: 'starting' } | { status: 'ready'; runtime: AppRuntime } | { status: 'failed'; error: unknown };
