@@ -120,7 +120,8 @@ export function reduceLockState(state: LockState, event: LockEvent, now: Timesta
       return { ...state, activityCount: state.activityCount - 1, graceStart };
     }
     case 'appUnlocked':
-      return { ...state, isAppLocked: false };
+      // Both locks check the same credential, so one authentication also opens the chat that is on screen.
+      return { ...state, isAppLocked: false, unlockedChatId: state.focusedChatId };
     case 'chatUnlocked':
       return event.chatId === state.focusedChatId ? { ...state, unlockedChatId: event.chatId } : state;
   }

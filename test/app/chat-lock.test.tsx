@@ -1,4 +1,4 @@
-import { INCLUDE_HIDDEN, renderAppWithLockedChat, returnToLockScreen } from '../helpers/locks';
+import { INCLUDE_HIDDEN, pressUnlock, renderAppWithLockedChat, returnToLockScreen } from '../helpers/locks';
 import { pressAndroidBack, testOnAndroid } from '../helpers/press-android-back';
 import { renderAppWithPeer } from '../helpers/render-app';
 import { getStatus } from '../helpers/test-network';
@@ -99,15 +99,69 @@ test.each([
   expect(app.chats.getChat(chatId)?.locked).toBe(expectedLocked);
 });
 
-test('an unsaved form behind the lock does not block the Back button', async () => {
+test('with both locks on, one authentication returns to the chat', async () => {
   const { app, chatId } = await renderAppWithLockedChat(SECRET);
-  await app.openScreen('NewPoll', { chatId });
-  await app.enterText('Question', 'When do we');
-  await returnToLockScreen(app);
+  await app.settings.updateSettings({ appLock: true });
+  await app.openScreen('Chat', { chatId });
+  app.device.biometrics.promptCount = 0;
+
+  await app.setInBackground(true);
+  await app.setInBackground(false);
+
+  expect(await app.findByLabelText(/4711/)).toBeOnTheScreen();
+  expect(app.device.biometrics.promptCount).toBe(1);
+});
+
+test('unlocking the app leaves a chat locked that was not on screen', async () => {
+  const { app, chatId } = await renderAppWithLockedChat(SECRET);
+  await app.settings.updateSettings({ appLock: true });
+  await app.restart();
+  app.device.biometrics.result = 'cancelled';
+
+  await app.openScreen('Chat', { chatId });
+
+  expect(app.getByText('This chat is locked')).toBeOnTheScreen();
+});
+
+describe('Back on the lock screen above an unsaved form', () => {
+  async function pressBackAboveUnsavedPoll() {
+    const { app, chatId } = await renderAppWithLockedChat(SECRET);
+    await app.openScreen('Chat', { chatId });
+    await app.openScreen('NewPoll', { chatId });
+    await app.enterText('Question', 'When do we');
+    await returnToLockScreen(app);
+    await app.press('Back');
+    return app;
+  }
+
+  test('keeps the input after Keep editing', async () => {
+    const app = await pressBackAboveUnsavedPoll();
+
+    await app.press('Keep editing');
+    await pressUnlock(app);
+
+    expect(app.getByDisplayValue('When do we')).toBeOnTheScreen();
+  });
+
+  test('leaves the chat after Discard', async () => {
+    const app = await pressBackAboveUnsavedPoll();
+
+    await app.press('Discard');
+
+    expect(app.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+  });
+});
+
+test('Back on the lock screen returns to the form from which the chat was opened', async () => {
+  const { app, peer, chatId } = await renderAppWithLockedChat(SECRET);
+  await app.openScreen('GroupDetails', { memberIds: [peer.installId] });
+  await app.enterText('Group name', 'Ridge hike');
+  app.device.biometrics.result = 'cancelled';
+  await app.openScreen('Chat', { chatId });
 
   await app.press('Back');
 
-  expect(app.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+  expect(app.getByDisplayValue('Ridge hike')).toBeOnTheScreen();
 });
 
 testOnAndroid('Back on the lock screen leaves every screen of the chat', async () => {

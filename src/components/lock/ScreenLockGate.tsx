@@ -6,6 +6,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsChatLocked, useLockState } from '@/hooks/useLock';
+import { useRouteStack } from '@/hooks/useRouteStack';
 import { useStores } from '@/hooks/useServices';
 
 import { LockScreen } from './LockScreen';
@@ -19,6 +20,7 @@ interface ScreenLockGateProps {
 /** Hides a screen behind either lock, and draws the chat's lock screen. */
 export function ScreenLockGate({ chatId, children }: ScreenLockGateProps): ReactElement {
   const navigation = useAppNavigation();
+  const listRoutes = useRouteStack();
   const { dispatch } = useStores().lock;
   const isFocused = useIsFocused();
   const isAppLocked = useLockState((state) => state.isAppLocked);
@@ -29,9 +31,10 @@ export function ScreenLockGate({ chatId, children }: ScreenLockGateProps): React
     if (isFocused) dispatch({ type: 'screenFocused', chatId });
   }, [isFocused, chatId, dispatch]);
 
-  /** One step back could lead to another screen of the same locked chat. */
+  /** Closes every screen of this chat, because one step back could lead to another lock screen. */
   function leaveChat(): void {
-    navigation.popToTop();
+    const chatScreenCount = listRoutes().findIndex((route) => route.chatId !== chatId);
+    navigation.pop(chatScreenCount);
   }
 
   useAndroidBack(hasLockScreen && isFocused, leaveChat);

@@ -1,9 +1,11 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { BehindLockContext } from '@/hooks/useIsBehindLock';
+
 import { DiscardSheet, type DiscardTexts } from './DiscardSheet';
 
-/** The header button and Android Back dispatch `GO_BACK`, and the iOS back gesture dispatches `POP`. */
+/** The header button and Android Back dispatch `GO_BACK`, and the iOS back gesture and a lock screen dispatch `POP`. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface DiscardGuardProps extends DiscardTexts {
@@ -26,11 +28,14 @@ export function DiscardGuard({ hasChanges, ...texts }: DiscardGuardProps): React
   }
 
   return (
-    <DiscardSheet
-      {...texts}
-      visible={blockedAction !== null}
-      onConfirm={discardChanges}
-      onClose={() => setBlockedAction(null)}
-    />
+    // Back on a chat's lock screen asks too. The question shows none of the input, so it need not hide.
+    <BehindLockContext value={false}>
+      <DiscardSheet
+        {...texts}
+        visible={blockedAction !== null}
+        onConfirm={discardChanges}
+        onClose={() => setBlockedAction(null)}
+      />
+    </BehindLockContext>
   );
 }
