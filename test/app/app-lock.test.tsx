@@ -130,11 +130,21 @@ describe('behind the lock', () => {
     const messageId = peer.messages.sendText(chatId, 'the gate code is 4711');
     await network.settleReconnection();
     expect(getStatus(peer, messageId)).toBe('delivered');
-    expect(app.queryByText(/4711/, INCLUDE_HIDDEN)).toBeNull();
+    expect(app.queryByText(/4711/)).toBeNull();
 
     await pressUnlock(app);
     await network.settleTraffic();
     expect(getStatus(peer, messageId)).toBe('read');
+  });
+
+  test('a hardware keyboard reaches neither a button nor an input', async () => {
+    const { app, chatId } = await renderAppWithAppLock();
+    await app.openScreen('Chat', { chatId });
+
+    await returnToLockScreen(app);
+
+    expect(app.getByLabelText('Attach', INCLUDE_HIDDEN)).toHaveProp('focusable', false);
+    expect(app.getByLabelText('Message', INCLUDE_HIDDEN)).toBeDisabled();
   });
 
   test('a notice is neither drawn nor spoken until unlocking', async () => {

@@ -11,10 +11,7 @@ import { useStores } from '@/hooks/useServices';
 
 import { LockScreen } from './LockScreen';
 
-/**
- * Draws the app's lock screen, and the cover for the app switcher. Each screen, sheet and notice hides itself:
- * suspending the whole navigator here would detach its native stack.
- */
+/** Draws the app's lock screen, and the cover for the app switcher. Each screen, sheet and notice hides itself. */
 export function AppLockGate({ children }: PropsWithChildren): ReactElement {
   const { system } = useAdapters();
   const { dispatch } = useStores().lock;

@@ -11,6 +11,7 @@ import {
 import Animated, { interpolate, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { useAdapters } from '@/hooks/useAdapters';
+import { useIsBehindLock } from '@/hooks/useIsBehindLock';
 import type { HapticKind } from '@/platform/interfaces';
 import { springs } from '@/theme/tokens';
 
@@ -48,6 +49,7 @@ export function AppPressable({
   ...pressableProps
 }: AppPressableProps): ReactElement {
   const { system } = useAdapters();
+  const isBehindLock = useIsBehindLock();
   const pressProgress = useSharedValue(0);
   const pressed = PRESSED_APPEARANCES[feedback];
   const restingOpacity = pressableProps.disabled && !pressableProps['aria-busy'] ? DISABLED_OPACITY : 1;
@@ -66,6 +68,8 @@ export function AppPressable({
     <AnimatedPressable
       {...pressableProps}
       aria-label={label}
+      // On Android a hardware keyboard can activate a view that is transparent and takes no touches.
+      focusable={!isBehindLock}
       style={[style, feedbackStyle]}
       onPress={handlePress}
       onPressIn={() => pressProgress.set(withSpring(1, springs.press))}

@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { useIsBehindLock } from '@/hooks/useIsBehindLock';
 import { MAX_FONT_SCALE } from '@/theme/tokens';
 
 export interface AppTextInputProps extends TextInputProps {
@@ -10,11 +11,18 @@ export interface AppTextInputProps extends TextInputProps {
 }
 
 /** A themed input with no frame and no padding. */
-export function AppTextInput({ label, style, ...inputProps }: AppTextInputProps): ReactElement {
+export function AppTextInput({
+  label,
+  editable = true,
+  style,
+  ...inputProps
+}: AppTextInputProps): ReactElement {
   const { theme } = useUnistyles();
+  const isBehindLock = useIsBehindLock();
   return (
     <TextInput
       aria-label={label}
+      editable={editable && !isBehindLock}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={theme.colors.textMuted}
       cursorColor={theme.colors.primary}

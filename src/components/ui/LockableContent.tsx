@@ -1,7 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Freeze } from 'react-freeze';
-import { View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { BehindLockContext } from '@/hooks/useIsBehindLock';
@@ -12,34 +10,27 @@ interface LockableContentProps {
 }
 
 /**
- * Suspends `children` while `isLocked`. React then neither renders nor displays them, but they keep their state,
- * their scroll position and their running work. Children that start locked are not mounted at all.
+ * Hides `children` while `isLocked`. They keep their state, their scroll position and their running work.
+ * Children that start locked are not mounted at all.
  */
 export function LockableContent({ isLocked, children }: LockableContentProps): ReactElement {
-  const [isSuspended, setIsSuspended] = useState(isLocked);
-  if (isSuspended && !isLocked) setIsSuspended(false);
+  const [isMounted, setIsMounted] = useState(!isLocked);
+  if (!isMounted && !isLocked) setIsMounted(true);
 
-  // Until the keyboard has closed, the children are only transparent. Their effects and sheets learn of the lock in
-  // that render, and their scroll views remove the keyboard's padding, which they cannot do while suspended.
   useEffect(() => {
-    async function suspendChildren(): Promise<void> {
-      await KeyboardController.dismiss();
-      setIsSuspended(true);
-    }
-
-    if (isLocked) void suspendChildren();
+    if (isLocked) Keyboard.dismiss();
   }, [isLocked]);
 
   return (
     <View collapsable={false} aria-hidden={isLocked} style={[styles.content, isLocked && styles.hidden]}>
-      <BehindLockContext value={isLocked}>
-        <Freeze freeze={isSuspended}>{children}</Freeze>
-      </BehindLockContext>
+      <BehindLockContext value={isLocked}>{isMounted && children}</BehindLockContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  // Under `display: 'none'` a list measures its rows as 0. After a Suspense or Activity boundary shows its content
+  // again, Unistyles 3.3 on a phone gives every view of a dynamic style the result of that style's last call.
   hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -32,7 +32,6 @@ export function Portal({ isActive, children }: PortalProps): null {
     store.getState().setLayer({ id, content, isActive: isActive && !isLocked });
   }, [store, id, isActive, isLocked, children, navigation, route]);
 
-  // A lock suspends its screen, which cleans up layout effects. The layer must outlast that to keep its input.
   useEffect(() => () => store.getState().removeLayer(id), [store, id]);
 
   return null;
