@@ -39,10 +39,14 @@ export function MessageMeta({ message, color }: MessageMetaProps): ReactElement 
 /** Ends a paragraph with a blank as wide as `MessageMeta`, whose font is monospaced. It wraps as one word. */
 export function MessageMetaSpacer({ message }: { message: Message }): ReactElement {
   const characterCount = useMetaText(message).length + (message.status ? TICK_WIDTH_IN_CHARACTERS : 0);
-  return <AppText variant="mono">{` ${NO_BREAK_SPACE.repeat(characterCount)}`}</AppText>;
+  return (
+    <AppText variant="mono" style={styles.spacer}>{` ${NO_BREAK_SPACE.repeat(characterCount)}`}</AppText>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({
   meta: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs },
   text: { flexShrink: 1, textAlign: 'right' },
+  // Android applies the line height of the last span to its whole paragraph.
+  spacer: { lineHeight: theme.typography.body.lineHeight },
 }));
