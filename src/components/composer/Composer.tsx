@@ -1,7 +1,7 @@
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { Keyboard, type TextInput, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AttachButton } from '@/components/attachments/AttachButton';
@@ -34,14 +34,20 @@ export function Composer({ chatId, ref }: ComposerProps): ReactElement {
 
   useAndroidBack(useIsFocused() && isEditing, composer.cancelTarget);
 
+  function focusInput(): void {
+    // Android Back closes the keyboard but keeps the focus, and `focus` has no effect on a focused input.
+    if (!Keyboard.isVisible()) inputRef.current?.blur();
+    inputRef.current?.focus();
+  }
+
   useImperativeHandle(ref, () => ({
     startReply: (message) => {
       composer.startReply(message);
-      inputRef.current?.focus();
+      focusInput();
     },
     startEdit: (message) => {
       composer.startEdit(message);
-      inputRef.current?.focus();
+      focusInput();
     },
   }));
 
