@@ -13,6 +13,7 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   centered?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function AppText({
@@ -25,6 +26,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={TITLE_VARIANTS.includes(variant) ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      // React Native maps `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={textProps['aria-live']}
       {...textProps}
       style={[styles.text(variant, color), centered && styles.centered, style]}
     />
