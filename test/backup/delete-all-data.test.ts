@@ -86,15 +86,18 @@ test('deleting also removes a confirmed restore that startup has not completed',
   expect(listStoredItems(sender)).toEqual([]);
 });
 
-test('deleting keeps the cached copies of the bundled fonts', async () => {
+test.each([
+  ['a bundled font', 'ExponentAsset-4f2a.ttf'],
+  ['the operating system', 'com.apple.dyld/Earshot.dyld4'],
+])('deleting keeps the cache entry of %s', async (_owner, path) => {
   const { network, sender } = await createConnectedPair();
-  const fontUri = `${sender.device.fileSystem.cacheDirectoryUri}ExponentAsset-4f2a.ttf`;
-  sender.device.fileSystem.writeFile(fontUri, createTestBytes(100));
+  const entryUri = `${sender.device.fileSystem.cacheDirectoryUri}${path}`;
+  sender.device.fileSystem.writeFile(entryUri, createTestBytes(100));
 
   sender.backup.stageDeletion();
   await network.restartPhone(sender);
 
-  expect(listCacheFiles(sender)).toEqual([fontUri]);
+  expect(listCacheFiles(sender)).toEqual([entryUri]);
 });
 
 test.each([

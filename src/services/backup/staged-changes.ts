@@ -13,6 +13,8 @@ export const STAGED_DATABASE_NAME = 'restore.db';
 const STAGING_DIRECTORY = 'restore/';
 /** expo-asset copies the bundled fonts into the cache under this prefix, and they are in use at startup. */
 const BUNDLED_ASSET_PREFIX = 'ExponentAsset-';
+/** iOS keeps its launch, shader and URL caches, which are in use, in directories with reverse-DNS names. */
+const SYSTEM_DIRECTORY_PATTERN = /\..+\/$/;
 
 /** The restored values that are stored outside the database. They are the content of the marker. */
 export interface RestoredKeys {
@@ -71,7 +73,8 @@ async function completeRestore(adapters: PlatformAdapters, keys: RestoredKeys): 
 /** Deletes the backup files, picker copies and recordings that an earlier run left behind. */
 function clearCache({ fileSystem, system }: PlatformAdapters): void {
   for (const uri of fileSystem.listDirectory(fileSystem.cacheDirectoryUri)) {
-    if (uri.startsWith(fileSystem.cacheDirectoryUri + BUNDLED_ASSET_PREFIX)) continue;
+    const name = uri.slice(fileSystem.cacheDirectoryUri.length);
+    if (name.startsWith(BUNDLED_ASSET_PREFIX) || SYSTEM_DIRECTORY_PATTERN.test(name)) continue;
     try {
       if (uri.endsWith('/')) fileSystem.deleteDirectory(uri);
       else fileSystem.deleteFile(uri);
