@@ -1,5 +1,5 @@
 import { queryKeys } from '@/stores/query-keys';
-import { getSameNameSuffixes } from '@/utils/id-suffix';
+import { getIdSuffix, getSameNameSuffixes } from '@/utils/id-suffix';
 
 import { useServices } from './useServices';
 import { useStoredData } from './useStoredData';
@@ -12,4 +12,15 @@ export function useSameNameSuffix(installId: string | null): string | null {
     return Object.fromEntries(getSameNameSuffixes(people));
   });
   return installId === null ? null : (suffixesByInstallId[installId] ?? null);
+}
+
+/** Returns the ID suffix of `installId`, long enough to differ from those of the contacts with the same name. */
+export function useIdSuffix(installId: string): string {
+  return useSameNameSuffix(installId) ?? getIdSuffix(installId);
+}
+
+/** Returns `name` for use within a text: "Elif", or "Alex 9C1E" when the name alone is ambiguous. */
+export function useDistinctName(installId: string | null, name: string): string {
+  const suffix = useSameNameSuffix(installId);
+  return suffix === null ? name : `${name} ${suffix}`;
 }

@@ -8,13 +8,10 @@ import { Footnote } from '@/components/ui/Footnote';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useContacts } from '@/hooks/useContacts';
-import { getIdSuffixes } from '@/utils/id-suffix';
 
 export function BlockedPeopleScreen(): ReactElement {
   const { t } = useTranslation();
-  const contacts = useContacts();
-  const blockedContacts = contacts.filter((contact) => contact.blocked);
-  const suffixes = getIdSuffixes(contacts);
+  const blockedContacts = useContacts().filter((contact) => contact.blocked);
 
   return (
     <ScrollScreen header={<ScreenHeader title={t('settings.blocked.title')} />}>
@@ -28,11 +25,7 @@ export function BlockedPeopleScreen(): ReactElement {
         <>
           <Card separatorInset="avatar">
             {blockedContacts.map((contact) => (
-              <BlockedPersonRow
-                key={contact.installId}
-                contact={contact}
-                suffix={suffixes.get(contact.installId)}
-              />
+              <BlockedPersonRow key={contact.installId} contact={contact} />
             ))}
           </Card>
           <Footnote text={t('settings.blocked.note')} />

@@ -6,15 +6,14 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { IdSuffixChip } from '@/components/ui/IdSuffixChip';
-import { useContacts } from '@/hooks/useContacts';
 import { useIsInRange, usePresenceText } from '@/hooks/usePresence';
+import { useIdSuffix } from '@/hooks/useSameNameSuffix';
 import type { Contact } from '@/types/contact';
-import { getIdSuffixes } from '@/utils/id-suffix';
 
 export function ContactSummary({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation();
   const { installId, displayName, lastSeenAt, blocked } = contact;
-  const suffix = getIdSuffixes(useContacts()).get(installId);
+  const suffix = useIdSuffix(installId);
   const isInRange = useIsInRange([installId]);
   const presenceText = usePresenceText(installId, lastSeenAt);
   const presenceColor = isInRange ? 'primary' : 'textMuted';
@@ -26,7 +25,7 @@ export function ContactSummary({ contact }: { contact: Contact }): ReactElement 
         <AppText centered role="heading" variant="title" style={styles.name}>
           {displayName}
         </AppText>
-        {suffix !== undefined && <IdSuffixChip suffix={suffix} />}
+        <IdSuffixChip suffix={suffix} />
       </View>
       <AppText centered variant="detail" color={blocked ? 'error' : presenceColor}>
         {blocked ? t('settings.blocked.status') : presenceText}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { useNotices } from '@/hooks/useNotices';
 import { useOpenChat } from '@/hooks/useOpenChat';
-import { useSameNameSuffix } from '@/hooks/useSameNameSuffix';
+import { useDistinctName } from '@/hooks/useSameNameSuffix';
 import { useSetting } from '@/hooks/useSetting';
 
 import { buildMessagePreview, formatPreviewText } from './chat-preview';
@@ -16,14 +16,14 @@ export function IncomingMessageNotifier(): null {
   const openChat = useOpenChat();
   const hidePreviews = useSetting('hidePreviews');
   const unseenMessage = useUnseenMessage();
-  const suffix = useSameNameSuffix(unseenMessage?.chat.peerId ?? null);
+  const title = useDistinctName(unseenMessage?.chat.peerId ?? null, unseenMessage?.chat.name ?? '');
 
   const showMessageNotice = useEffectEvent(({ chat, message }: UnseenMessage) => {
     showNotice({
       leading: (
         <Avatar id={chat.peerId ?? chat.id} name={chat.name} isGroup={chat.type === 'group'} size={40} />
       ),
-      title: suffix === null ? chat.name : `${chat.name} · ${suffix}`,
+      title,
       text: formatPreviewText(buildMessagePreview(t, chat, message, hidePreviews)),
       onPress: () => openChat(chat.id),
     });

@@ -8,9 +8,8 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useContacts } from '@/hooks/useContacts';
+import { useDistinctName } from '@/hooks/useSameNameSuffix';
 import type { Chat } from '@/types/chat';
-
-import { useDistinctName } from './useDistinctName';
 
 interface GroupSummaryProps {
   chat: Chat;
@@ -48,7 +47,7 @@ function GroupStatusBanner({ chat }: { chat: Chat }): ReactElement | null {
   const { t } = useTranslation();
   const { membership, adminId, recipientIds } = chat;
   const admin = useContacts().find((contact) => contact.installId === adminId) ?? null;
-  const adminName = useDistinctName(admin);
+  const adminName = useDistinctName(adminId, admin?.displayName ?? '');
 
   if (membership !== 'active') {
     return (

@@ -6,11 +6,11 @@ import { Banner } from '@/components/ui/Banner';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { useAction } from '@/hooks/useAction';
 import { useChatMembers } from '@/hooks/useChatMembers';
+import { useDistinctName } from '@/hooks/useSameNameSuffix';
 import { useServices } from '@/hooks/useServices';
 import type { Chat } from '@/types/chat';
 
 import { findSuccessor } from './member-order';
-import { useDistinctName } from './useDistinctName';
 
 interface LeaveGroupSheetProps {
   chat: Chat;
@@ -22,7 +22,7 @@ export function LeaveGroupSheet({ chat, visible, onClose }: LeaveGroupSheetProps
   const { t } = useTranslation();
   const { groups } = useServices();
   const successor = findSuccessor(useChatMembers(chat.id));
-  const successorName = useDistinctName(successor);
+  const successorName = useDistinctName(successor?.installId ?? null, successor?.displayName ?? '');
   const leaveGroup = useAction(() => groups.leaveGroup(chat.id), onClose);
 
   return (

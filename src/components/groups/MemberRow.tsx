@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { ParticipantRow } from '@/components/ui/ParticipantRow';
 import { usePresenceText } from '@/hooks/usePresence';
-import { useSameNameSuffix } from '@/hooks/useSameNameSuffix';
+import { useIdSuffix } from '@/hooks/useSameNameSuffix';
 import type { ChatMember } from '@/types/chat';
-import { getIdSuffix } from '@/utils/id-suffix';
 import { joinLabel } from '@/utils/join-label';
 
 interface MemberRowProps {
@@ -18,7 +17,7 @@ interface MemberRowProps {
 export const MemberRow = memo(function MemberRow({ member, onSelect }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const { installId, displayName, isSelf, blocked, role } = member;
-  const suffix = useSameNameSuffix(installId) ?? getIdSuffix(installId);
+  const suffix = useIdSuffix(installId);
   const presenceText = usePresenceText(installId, member.lastSeenAt);
   const statusText = blocked ? t('settings.blocked.status') : presenceText;
   const roleText = role === 'admin' ? t('groups.admin') : null;

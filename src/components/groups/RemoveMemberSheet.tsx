@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { useAction } from '@/hooks/useAction';
+import { useDistinctName } from '@/hooks/useSameNameSuffix';
 import { useServices } from '@/hooks/useServices';
 import type { ChatMember } from '@/types/chat';
-
-import { useDistinctName } from './useDistinctName';
 
 interface RemoveMemberSheetProps {
   chatId: string;
@@ -18,7 +17,7 @@ interface RemoveMemberSheetProps {
 export function RemoveMemberSheet({ chatId, member, onClose }: RemoveMemberSheetProps): ReactElement {
   const { t } = useTranslation();
   const { groups } = useServices();
-  const name = useDistinctName(member);
+  const name = useDistinctName(member?.installId ?? null, member?.displayName ?? '');
   const removeMember = useAction((memberId: string) => groups.removeMember(chatId, memberId), onClose);
 
   return (

@@ -2,27 +2,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { PersonRow } from '@/components/ui/PersonRow';
+import { ParticipantRow } from '@/components/ui/ParticipantRow';
 import { useAction } from '@/hooks/useAction';
 import { useNotices } from '@/hooks/useNotices';
+import { useDistinctName } from '@/hooks/useSameNameSuffix';
 import { useServices } from '@/hooks/useServices';
 import type { Contact } from '@/types/contact';
 
-export function BlockedPersonRow({ contact, suffix }: { contact: Contact; suffix?: string }): ReactElement {
+export function BlockedPersonRow({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation();
   const { contacts } = useServices();
   const { showNotice } = useNotices();
-  const name = contact.displayName;
+  const name = useDistinctName(contact.installId, contact.displayName);
   const unblockContact = useAction(
     () => contacts.setBlocked(contact, false),
     () => showNotice({ title: t('settings.blocked.unblocked', { name }) }),
   );
 
   return (
-    <PersonRow
-      id={contact.installId}
-      name={name}
-      suffix={suffix}
+    <ParticipantRow
+      person={contact}
       trailing={
         <Button
           small

@@ -2,9 +2,8 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsInRange } from '@/hooks/usePresence';
-import { useSameNameSuffix } from '@/hooks/useSameNameSuffix';
+import { useIdSuffix } from '@/hooks/useSameNameSuffix';
 import type { Person } from '@/types/contact';
-import { getIdSuffix } from '@/utils/id-suffix';
 
 import { PersonRow } from './PersonRow';
 
@@ -20,7 +19,7 @@ export function ParticipantRow({ person, ...rowProps }: ParticipantRowProps): Re
       id={person.installId}
       name={person.isSelf ? t('common.you') : person.displayName}
       avatarName={person.displayName}
-      suffix={useSameNameSuffix(person.installId) ?? getIdSuffix(person.installId)}
+      suffix={useIdSuffix(person.installId)}
       isInRange={useIsInRange([person.installId])}
       {...rowProps}
     />
