@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AvailabilityBanner } from '@/components/nearby/AvailabilityBanner';
 import { InviteRow } from '@/components/nearby/InviteRow';
-import { NearbyHelpSheet } from '@/components/nearby/NearbyHelp';
-import { Button } from '@/components/ui/Button';
+import { NearbyHelp } from '@/components/nearby/NearbyHelp';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
@@ -32,7 +31,6 @@ export function CandidateList({ selection, query }: CandidateListProps): ReactEl
   const { memberIds, invitedIds, selectedContacts, toggleContact, invitePeer } = selection;
   const contacts = useContacts();
   const peersById = useNearby((state) => state.peers);
-  const [isHelpOpen, setIsHelpOpen] = useState(false);
   const items = buildPickerItems({ contacts, peersById, memberIds, invitedIds, query });
 
   function renderItem({ item }: { item: PickerItem }): ReactElement {
@@ -55,33 +53,24 @@ export function CandidateList({ selection, query }: CandidateListProps): ReactEl
   }
 
   return (
-    <>
-      <FlashList
-        data={items}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        renderItem={renderItem}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={CONTENT_CONTAINER_STYLE}
-        ListHeaderComponent={<AvailabilityBanner style={styles.banner} />}
-        ListEmptyComponent={<NoCandidates hasQuery={query.trim() !== ''} hasMembers={memberIds.length > 0} />}
-        ListFooterComponent={
-          <>
-            {items.some((item) => item.key === 'new') && <Footnote text={t('groups.picker.inviteNote')} />}
-            <Button
-              small
-              variant="text"
-              title={t('nearby.help.title')}
-              style={styles.helpButton}
-              onPress={() => setIsHelpOpen(true)}
-            />
-          </>
-        }
-      />
-      <NearbyHelpSheet visible={isHelpOpen} onClose={() => setIsHelpOpen(false)} />
-    </>
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={CONTENT_CONTAINER_STYLE}
+      ListHeaderComponent={<AvailabilityBanner style={styles.banner} />}
+      ListEmptyComponent={<NoCandidates hasQuery={query.trim() !== ''} hasMembers={memberIds.length > 0} />}
+      ListFooterComponent={
+        <>
+          {items.some((item) => item.key === 'new') && <Footnote text={t('groups.picker.inviteNote')} />}
+          <NearbyHelp />
+        </>
+      }
+    />
   );
 }
 
@@ -110,5 +99,4 @@ function NoCandidates({ hasQuery, hasMembers }: { hasQuery: boolean; hasMembers:
 const styles = StyleSheet.create((theme) => ({
   banner: { marginTop: theme.spacing.sm },
   nobody: { marginTop: theme.spacing.xxxl },
-  helpButton: { marginTop: theme.spacing.xs },
 }));

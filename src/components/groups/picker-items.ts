@@ -1,3 +1,4 @@
+import { buildCardSection, type CardSectionItem } from '@/components/ui/card-section';
 import type { NearbyPeer } from '@/services/connections/nearby-state';
 import type { Contact } from '@/types/contact';
 import { getIdSuffixes } from '@/utils/id-suffix';
@@ -8,16 +9,7 @@ type Section = 'known' | 'new';
 /** A contact can be selected. A peer must accept an invite first. */
 type Candidate = Contact | NearbyPeer;
 
-export type PickerItem =
-  | { type: 'heading'; key: Section }
-  | {
-      type: 'person';
-      key: string;
-      person: Candidate;
-      suffix: string | undefined;
-      isFirst: boolean;
-      isLast: boolean;
-    };
+export type PickerItem = CardSectionItem<Section, { key: string; person: Candidate; suffix?: string }>;
 
 interface PickerSources {
   contacts: Contact[];
@@ -48,15 +40,10 @@ export function buildPickerItems({
   }
 
   function buildSection(section: Section, candidates: Candidate[]): PickerItem[] {
-    const rows = candidates.filter(isListed).map((person, index, people): PickerItem => ({
-      type: 'person',
-      key: person.installId,
-      person,
-      suffix: suffixes.get(person.installId),
-      isFirst: index === 0,
-      isLast: index === people.length - 1,
-    }));
-    return rows.length === 0 ? [] : [{ type: 'heading', key: section }, ...rows];
+    const rows = candidates
+      .filter(isListed)
+      .map((person) => ({ key: person.installId, person, suffix: suffixes.get(person.installId) }));
+    return buildCardSection(section, rows);
   }
 
   const newPeople = peers

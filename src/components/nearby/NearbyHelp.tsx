@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -10,31 +10,30 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAdapters } from '@/hooks/useAdapters';
 
-export function NearbyHelpCard(): ReactElement {
+/** A link that opens the tips in a sheet or, when `isExpanded`, a card with the tips. */
+export function NearbyHelp({ isExpanded = false }: { isExpanded?: boolean }): ReactElement {
   const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = t('nearby.help.title');
+  const closeSheet = (): void => setIsSheetOpen(false);
+
   return (
     <View>
-      <SectionHeading title={t('nearby.help.title')} />
-      <Card style={styles.card}>
+      {isExpanded ? (
+        <>
+          <SectionHeading title={title} />
+          <Card style={styles.card}>
+            <HelpTips />
+          </Card>
+        </>
+      ) : (
+        <Button small variant="text" title={title} style={styles.link} onPress={() => setIsSheetOpen(true)} />
+      )}
+      <Sheet edgeToEdge visible={isSheetOpen} title={title} onClose={closeSheet}>
         <HelpTips />
-      </Card>
+        <Button variant="tinted" title={t('common.done')} style={styles.doneButton} onPress={closeSheet} />
+      </Sheet>
     </View>
-  );
-}
-
-export function NearbyHelpSheet({
-  visible,
-  onClose,
-}: {
-  visible: boolean;
-  onClose: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Sheet edgeToEdge visible={visible} title={t('nearby.help.title')} onClose={onClose}>
-      <HelpTips />
-      <Button variant="tinted" title={t('common.done')} style={styles.doneButton} onPress={onClose} />
-    </Sheet>
   );
 }
 
@@ -60,6 +59,7 @@ function HelpTips(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  link: { marginTop: theme.spacing.sm },
   card: { paddingVertical: theme.spacing.xs },
   doneButton: { marginTop: theme.spacing.lg, marginHorizontal: theme.spacing.lg },
 }));

@@ -1,3 +1,4 @@
+import { buildCardSection, type CardSectionItem } from '@/components/ui/card-section';
 import type { NearbyPeer } from '@/services/connections/nearby-state';
 import type { Contact, Person } from '@/types/contact';
 import { getIdSuffixes } from '@/utils/id-suffix';
@@ -11,9 +12,7 @@ export interface ListedPerson extends Person {
 }
 
 export type NearbyItem =
-  | { type: 'heading'; key: Section }
-  | { type: 'help'; key: 'help' }
-  | { type: 'person'; key: string; person: ListedPerson; isFirst: boolean; isLast: boolean };
+  CardSectionItem<Section, { key: string; person: ListedPerson }> | { type: 'help'; key: 'help' };
 
 /** Peers keep their order of discovery, so that a newcomer does not move the rows above it. */
 export function buildNearbyItems(peersById: Record<string, NearbyPeer>, contacts: Contact[]): NearbyItem[] {
@@ -24,9 +23,7 @@ export function buildNearbyItems(peersById: Record<string, NearbyPeer>, contacts
   const suffixes = getIdSuffixes([...peers, ...absentContacts]);
 
   function buildSection(section: Section, people: (NearbyPeer | Contact)[]): NearbyItem[] {
-    if (people.length === 0) return [];
-    const rows = people.map((person, index): NearbyItem => ({
-      type: 'person',
+    const rows = people.map((person) => ({
       key: person.installId,
       person: {
         installId: person.installId,
@@ -35,10 +32,8 @@ export function buildNearbyItems(peersById: Record<string, NearbyPeer>, contacts
         isKnown: section !== 'new',
         lastSeenAt: 'lastSeenAt' in person ? person.lastSeenAt : null,
       },
-      isFirst: index === 0,
-      isLast: index === people.length - 1,
     }));
-    return [{ type: 'heading', key: section }, ...rows];
+    return buildCardSection(section, rows);
   }
 
   const newPeers = peers.filter((peer) => !peer.isKnown);

@@ -54,7 +54,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      getItemType={(item) => ('message' in item ? 'message' : item.type)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,8 +1,7 @@
+import { buildCardSection, type CardSectionItem } from '@/components/ui/card-section';
 import type { ChatListItem } from '@/types/chat';
 import type { MessageSearchResult } from '@/types/message';
 import { matchesSearchTerms, splitSearchTerms } from '@/utils/text';
-
-type Section = 'chats' | 'messages';
 
 interface SearchResult {
   key: string;
@@ -11,19 +10,7 @@ interface SearchResult {
   message?: MessageSearchResult;
 }
 
-export type SearchItem =
-  { type: 'heading'; key: Section } | (SearchResult & { type: Section; isFirst: boolean; isLast: boolean });
-
-function buildSection(section: Section, results: SearchResult[]): SearchItem[] {
-  if (results.length === 0) return [];
-  const rows = results.map((result, index) => ({
-    ...result,
-    type: section,
-    isFirst: index === 0,
-    isLast: index === results.length - 1,
-  }));
-  return [{ type: 'heading', key: section }, ...rows];
-}
+export type SearchItem = CardSectionItem<'chats' | 'messages', SearchResult>;
 
 /** Lists the chats whose name contains every word of `query`, then `messages`. */
 export function buildSearchItems(
@@ -43,5 +30,5 @@ export function buildSearchItems(
     return chat && !chat.locked ? { key: message.id, chat, message } : [];
   });
 
-  return [...buildSection('chats', chatResults), ...buildSection('messages', messageResults)];
+  return [...buildCardSection('chats', chatResults), ...buildCardSection('messages', messageResults)];
 }
