@@ -1,11 +1,12 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { IconTile } from '@/components/ui/IconTile';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { IconName } from '@/theme/icon-name';
 
 import type { BackupFailureCode } from './useBackupOperation';
@@ -27,9 +28,7 @@ export function BackupFailure({ code }: { code: ScreenFailureCode }): ReactEleme
   const { t } = useTranslation();
   const title = t(`backup.failure.${code}.title`);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.container}>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { rowStyles } from '@/components/ui/row-styles';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { BackupFile } from '@/services/backup/backup-service';
@@ -22,9 +22,9 @@ export function BackupFileCard({ file, style }: BackupFileCardProps): ReactEleme
   const protection = t(file.isEncrypted ? 'backup.file.encrypted' : 'backup.file.notEncrypted');
   return (
     <Card style={style}>
-      <View style={styles.row}>
+      <View style={rowStyles.row}>
         {!isLargeText && <IconTile icon={file.isEncrypted ? 'document-lock' : 'document'} size={40} />}
-        <View style={styles.texts}>
+        <View style={rowStyles.texts}>
           <AppText variant="detail">{file.name}</AppText>
           <AppText variant="footnote" color="textMuted">
             {formatSize(file.sizeBytes)} · {protection}
@@ -34,14 +34,3 @@ export function BackupFileCard({ file, style }: BackupFileCardProps): ReactEleme
     </Card>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing.md,
-    paddingHorizontal: theme.spacing.lg,
-    paddingVertical: theme.spacing.md,
-  },
-  texts: { flex: 1, gap: theme.spacing.xxs },
-}));

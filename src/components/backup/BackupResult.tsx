@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNotices } from '@/hooks/useNotices';
 import { useServices } from '@/hooks/useServices';
@@ -32,9 +32,7 @@ export function BackupResult({ file }: { file: BackupFile }): ReactElement {
   const [status, setStatus] = useState<keyof typeof STATUS_ICONS>('unsaved');
   const title = t(`backup.result.${status}.title`);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   const save = useAction(async () => {
     try {

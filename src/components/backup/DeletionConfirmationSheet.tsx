@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -23,11 +22,7 @@ export function DeletionConfirmationSheet(props: DeletionConfirmationSheetProps)
       text={t('backup.delete.text')}
       confirmTitle={t('backup.delete.confirm')}
     >
-      <Banner tone="neutral" icon="information-circle" text={t('backup.delete.note')} style={styles.note} />
+      <Banner tone="neutral" icon="information-circle" text={t('backup.delete.note')} />
     </ConfirmationSheet>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  note: { marginTop: theme.spacing.lg },
-}));

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { PersonRow } from '@/components/ui/PersonRow';
+import { rowStyles } from '@/components/ui/row-styles';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -79,7 +80,7 @@ export function RestoreConfirmation({
             time: formatTime(createdAt),
           })}
         />
-        <AppText variant="detail" color="textMuted" style={styles.cell}>
+        <AppText variant="detail" color="textMuted" style={styles.content}>
           {getContentTexts(content).summary}
         </AppText>
       </Card>
@@ -98,9 +99,9 @@ export function RestoreConfirmation({
       <SectionHeading title={t('backup.confirm.consequences')} />
       <Card separatorInset="icon">
         {CONSEQUENCES.map(({ name, icon }) => (
-          <View key={name} style={[styles.cell, styles.consequence]}>
+          <View key={name} style={rowStyles.row}>
             {!isLargeText && <IconTile icon={icon} tone="warning" />}
-            <AppText variant="detail" style={styles.consequenceText}>
+            <AppText variant="detail" style={rowStyles.texts}>
               {t(`backup.confirm.${name}`)}
             </AppText>
           </View>
@@ -113,8 +114,6 @@ export function RestoreConfirmation({
 
 const styles = StyleSheet.create((theme) => ({
   section: { marginTop: theme.spacing.lg },
-  cell: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.md },
-  consequence: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
-  consequenceText: { flex: 1 },
+  content: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.md },
   buttons: { gap: theme.spacing.sm },
 }));

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
+import { rowStyles } from '@/components/ui/row-styles';
 import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useIsLargeText } from '@/hooks/useFontScale';
@@ -36,11 +36,11 @@ export function InstallIdRow({ person, title }: { person: Person; title: string 
       label={joinLabel(title, formattedId)}
       accessibilityHint={t('settings.chatInfo.copyId')}
       feedback="dim"
-      style={styles.row}
+      style={rowStyles.row}
       onPress={() => copyId.mutate()}
     >
       {!isLargeText && <Avatar id={person.installId} name={person.displayName} size={32} />}
-      <View style={styles.texts}>
+      <View style={rowStyles.texts}>
         <AppText variant="footnote" color="textMuted">
           {title}
         </AppText>
@@ -52,14 +52,3 @@ export function InstallIdRow({ person, title }: { person: Person; title: string 
     </AppPressable>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing.md,
-    paddingHorizontal: theme.spacing.lg,
-    paddingVertical: theme.spacing.md,
-  },
-  texts: { flex: 1, gap: theme.spacing.xxs },
-}));

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { Banner } from '@/components/ui/Banner';
 
@@ -13,11 +12,6 @@ export function UnsentMessagesBanner({ queuedCount }: { queuedCount: number }): 
       tone="warning"
       icon="time-outline"
       text={t('settings.clearChat.queued', { count: queuedCount })}
-      style={styles.banner}
     />
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  banner: { marginTop: theme.spacing.lg },
-}));

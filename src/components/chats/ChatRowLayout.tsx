@@ -9,6 +9,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { IdSuffixChip } from '@/components/ui/IdSuffixChip';
+import { rowStyles } from '@/components/ui/row-styles';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsInRange } from '@/hooks/usePresence';
@@ -61,9 +62,15 @@ export function ChatRowLayout({
   );
 
   return (
-    <AppPressable role="button" label={label} feedback="dim" style={styles.row} onPress={onPress}>
+    <AppPressable
+      role="button"
+      label={label}
+      feedback="dim"
+      style={[rowStyles.row, styles.row]}
+      onPress={onPress}
+    >
       <Avatar id={chat.peerId ?? chat.id} name={chat.name} isGroup={isGroup} isInRange={isInRange} />
-      <View style={styles.lines}>
+      <View style={rowStyles.texts}>
         <View style={styles.line}>
           <View style={[styles.title, isLargeText && styles.wrappedTitle]}>
             <AppText variant="bodyStrong" numberOfLines={isLargeText ? 3 : 1} style={styles.name}>
@@ -90,14 +97,7 @@ export function ChatRowLayout({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing.md,
-    paddingHorizontal: theme.spacing.lg,
-    paddingVertical: 14,
-  },
-  lines: { flex: 1, gap: theme.spacing.xxs },
+  row: { paddingVertical: 14 },
   // `minHeight` is that of the unread badge, so the text stays still when the badge appears.
   line: {
     flexDirection: 'row',

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -42,13 +41,8 @@ export function LeaveGroupSheet({ chat, visible, onClose }: LeaveGroupSheetProps
           icon="key"
           title={t('groups.leave.successorTitle', { name: successorName })}
           text={t('groups.leave.successorText')}
-          style={styles.banner}
         />
       )}
     </ConfirmationSheet>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  banner: { marginTop: theme.spacing.lg },
-}));

@@ -1,18 +1,14 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
+import { PickerScreen } from '@/components/ui/PickerScreen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SelectionBar } from '@/components/ui/SelectionBar';
-import { useKeyboardOffset } from '@/hooks/useKeyboardOffset';
 
 import { CandidateList } from './CandidateList';
 import type { MemberSelection } from './useMemberSelection';
-
-const FILL_STYLE = { flex: 1 };
 
 interface MemberPickerProps {
   header: ReactNode;
@@ -31,31 +27,28 @@ export function MemberPicker({
   onSubmit,
 }: MemberPickerProps): ReactElement {
   const { t } = useTranslation();
-  const keyboardOffset = useKeyboardOffset();
   const [query, setQuery] = useState('');
   const { selectedContacts, capacity } = selection;
   const selectedCount = selectedContacts.length;
 
   return (
-    <Screen>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-keyboardOffset} style={FILL_STYLE}>
-        {header}
-        <SearchField value={query} style={styles.search} onChangeText={setQuery} />
-        <CandidateList selection={selection} query={query} />
-        <SelectionBar
-          selectedNames={selectedContacts.map((contact) => contact.displayName)}
-          emptyText={t('groups.picker.choosePeople', { count: capacity })}
-          countText={t('groups.picker.selected', { selectedCount, capacity })}
-        >
-          <Button
-            title={submitTitle}
-            disabled={selectedCount === 0}
-            loading={isSubmitting}
-            onPress={onSubmit}
-          />
-        </SelectionBar>
-      </KeyboardAvoidingView>
-    </Screen>
+    <PickerScreen>
+      {header}
+      <SearchField value={query} style={styles.search} onChangeText={setQuery} />
+      <CandidateList selection={selection} query={query} />
+      <SelectionBar
+        selectedNames={selectedContacts.map((contact) => contact.displayName)}
+        emptyText={t('groups.picker.choosePeople', { count: capacity })}
+        countText={t('groups.picker.selected', { selectedCount, capacity })}
+      >
+        <Button
+          title={submitTitle}
+          disabled={selectedCount === 0}
+          loading={isSubmitting}
+          onPress={onSubmit}
+        />
+      </SelectionBar>
+    </PickerScreen>
   );
 }
 

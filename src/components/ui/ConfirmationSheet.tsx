@@ -48,16 +48,18 @@ export function ConfirmationSheet({
 
   return (
     <Sheet hideTitle visible={visible} title={title} onClose={handleClose}>
-      <View style={styles.summary}>
-        <IconTile round icon={icon} size={60} tone={destructive ? 'error' : 'primary'} />
-        <AppText centered role="heading" variant="title" style={styles.text}>
-          {title}
-        </AppText>
-        <AppText centered variant="detail" color="textMuted" style={styles.text}>
-          {text}
-        </AppText>
+      <View style={styles.content}>
+        <View style={styles.summary}>
+          <IconTile round icon={icon} size={60} tone={destructive ? 'error' : 'primary'} />
+          <AppText centered role="heading" variant="title" style={styles.text}>
+            {title}
+          </AppText>
+          <AppText centered variant="detail" color="textMuted" style={styles.text}>
+            {text}
+          </AppText>
+        </View>
+        {children}
       </View>
-      {children}
       <View style={styles.buttons}>
         <Button
           title={confirmTitle}
@@ -78,6 +80,7 @@ export function ConfirmationSheet({
 }
 
 const styles = StyleSheet.create((theme) => ({
+  content: { gap: theme.spacing.lg },
   summary: { alignItems: 'center', gap: theme.spacing.md },
   text: { alignSelf: 'stretch' },
   buttons: { gap: theme.spacing.sm, marginTop: theme.spacing.xl },

@@ -12,6 +12,7 @@ import { Avatar } from './Avatar';
 import { Checkbox } from './Checkbox';
 import { Chevron } from './Chevron';
 import { IdSuffixChip } from './IdSuffixChip';
+import { rowStyles } from './row-styles';
 
 interface PersonRowProps {
   /** A person's installId, or with `isGroup` a chatId. */
@@ -56,7 +57,7 @@ export function PersonRow({
   const content = (
     <>
       <Avatar id={id} name={avatarName} isGroup={isGroup} isInRange={isInRange} />
-      <View style={styles.texts}>
+      <View style={rowStyles.texts}>
         <View style={[styles.nameLine, isLargeText && styles.wrappedNameLine]}>
           <AppText variant="bodyStrong" numberOfLines={isLargeText ? undefined : 2} style={styles.name}>
             {name}
@@ -74,7 +75,7 @@ export function PersonRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyles.row}>{content}</View>;
   return (
     <AppPressable
       role={isCheckbox ? 'checkbox' : 'button'}
@@ -83,7 +84,7 @@ export function PersonRow({
       feedback="dim"
       haptic={isCheckbox ? 'selection' : undefined}
       disabled={disabled}
-      style={styles.row}
+      style={rowStyles.row}
       onPress={() => onPress()}
     >
       {content}
@@ -93,14 +94,6 @@ export function PersonRow({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing.md,
-    paddingHorizontal: theme.spacing.lg,
-    paddingVertical: theme.spacing.md,
-  },
-  texts: { flex: 1, gap: theme.spacing.xxs },
   nameLine: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
   wrappedNameLine: { flexWrap: 'wrap' },
   name: { flexShrink: 1, minWidth: 0 },

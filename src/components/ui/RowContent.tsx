@@ -7,6 +7,7 @@ import type { IconName } from '@/theme/icon-name';
 
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+import { rowStyles } from './row-styles';
 
 export interface RowTextProps {
   title: string;
@@ -30,7 +31,7 @@ export function RowContent({ title, subtitle, icon, value, tone, trailing }: Row
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[rowStyles.row, styles.row]}>
       {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <AppText variant={tone === 'primary' ? 'bodyStrong' : 'body'} color={tone}>
@@ -52,14 +53,7 @@ export function RowContent({ title, subtitle, icon, value, tone, trailing }: Row
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing.md,
-    minHeight: 52,
-    paddingHorizontal: theme.spacing.lg,
-    paddingVertical: 10,
-  },
+  row: { minHeight: 52, paddingVertical: 10 },
   texts: { flex: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs },
 }));

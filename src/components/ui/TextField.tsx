@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import type { ColorName } from '@/theme/themes';
 
@@ -37,9 +38,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const isRow = variant === 'row';
 
-  useEffect(() => {
-    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   const counter = maxGraphemes !== undefined && (
     <View style={[styles.counter, isLargeText && styles.stackedCounter]}>
