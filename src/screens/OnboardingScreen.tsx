@@ -5,23 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
-import { z } from 'zod';
 
+import { DisplayNameField, displayNameFormSchema } from '@/components/onboarding/DisplayNameField';
 import { OnboardingIllustration } from '@/components/onboarding/OnboardingIllustration';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
-import { MAX_DISPLAY_NAME_LENGTH } from '@/protocol/limits';
-import { displayNameSchema } from '@/protocol/text-schemas';
-
-const formSchema = z.object({ displayName: displayNameSchema });
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +25,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const isLargeText = useIsLargeText();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(displayNameFormSchema),
     defaultValues: { displayName: '' },
   });
 
@@ -67,22 +62,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
         </AppText>
         <AppText color="textMuted">{t(`onboarding.introduction.${os}`)}</AppText>
       </View>
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('onboarding.nameLabel')}
-        placeholder={t('onboarding.namePlaceholder')}
-        maxGraphemes={MAX_DISPLAY_NAME_LENGTH}
-        errorTexts={{
-          required: t('onboarding.nameRequired'),
-          tooLong: t('onboarding.nameTooLong', { maxLength: MAX_DISPLAY_NAME_LENGTH }),
-        }}
-        autoCapitalize="words"
-        autoComplete="given-name"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={() => submitForm()}
-      />
+      <DisplayNameField control={control} onSubmit={submitForm} />
       <Footnote text={t(`onboarding.permission.${os}`)} />
       {isLargeText && restoreButton}
     </ScrollScreen>

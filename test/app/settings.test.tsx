@@ -46,8 +46,8 @@ test('a new name reaches a contact', async () => {
 });
 
 test.each([
-  ['   ', 'Enter a name'],
-  ['x'.repeat(31), 'This is too long. Make it shorter.'],
+  ['   ', 'Enter a name so people can recognize you'],
+  ['x'.repeat(31), 'That name is too long. Use up to 30 characters.'],
 ])('the name "%s" is refused', async (name, expectedError) => {
   const { app } = await renderOnboardedApp();
   await app.openScreen('Settings');

@@ -2,8 +2,6 @@ export const settings = {
   title: 'Settings',
   name: {
     change: 'Change your name',
-    label: 'Your name',
-    required: 'Enter a name',
     note: 'People nearby see this name. People you know get it the next time you’re connected.',
   },
   nearby: {

@@ -4,8 +4,6 @@ export const settings: Translation<'settings'> = {
   title: 'Ayarlar',
   name: {
     change: 'Adını değiştir',
-    label: 'Adın',
-    required: 'Bir ad yaz',
     note: 'Yakındakiler bu adı görür. Tanıdıklarına bir sonraki bağlantıda ulaşır.',
   },
   nearby: {
