@@ -36,7 +36,12 @@ export function StartupFailure({ error }: { error: unknown }): ReactElement {
   return (
     <PortalHost>
       <ScrollScreen footer={footer}>
-        <EmptyState icon={icon} title={t(`startup.${code}.title`)} text={t(`startup.${code}.text`)} />
+        <EmptyState
+          tone="error"
+          icon={icon}
+          title={t(`startup.${code}.title`)}
+          text={t(`startup.${code}.text`)}
+        />
       </ScrollScreen>
     </PortalHost>
   );

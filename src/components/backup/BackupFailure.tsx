@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
-import { IconTile } from '@/components/ui/IconTile';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { IconName } from '@/theme/icon-name';
 
@@ -31,34 +29,17 @@ export function BackupFailure({ code }: { code: ScreenFailureCode }): ReactEleme
   useAnnouncement(title);
 
   return (
-    <View style={styles.container}>
-      <IconTile round icon={ICONS[code]} tone="error" size={88} />
-      <View style={styles.texts}>
-        <AppText centered role="heading" variant="title">
-          {title}
-        </AppText>
-        <AppText centered color="textMuted">
-          {t(`backup.failure.${code}.text`)}
-        </AppText>
-      </View>
+    <EmptyState tone="error" icon={ICONS[code]} title={title} text={t(`backup.failure.${code}.text`)}>
       <Banner
         tone="neutral"
         icon="shield-checkmark"
         text={t('backup.failure.unchanged')}
         style={styles.banner}
       />
-    </View>
+    </EmptyState>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: theme.spacing.xxl,
-    paddingVertical: theme.spacing.lg,
-  },
-  texts: { width: '100%', maxWidth: 326, gap: theme.spacing.md },
+const styles = StyleSheet.create({
   banner: { width: '100%', maxWidth: 326 },
-}));
+});

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { IconName } from '@/theme/icon-name';
+import type { ColorName } from '@/theme/themes';
 
 import { Icon } from './Icon';
 import { Rings } from './Rings';
 
 interface EmblemProps {
   icon?: IconName;
+  tone?: 'primary' | 'error';
   /** The diameter of the outer ring. */
   size?: number;
   isPulsing?: boolean;
@@ -16,12 +18,22 @@ interface EmblemProps {
   children?: ReactNode;
 }
 
-export function Emblem({ icon = 'radio', size = 200, isPulsing, children }: EmblemProps): ReactElement {
+export function Emblem({
+  icon = 'radio',
+  tone = 'primary',
+  size = 200,
+  isPulsing,
+  children,
+}: EmblemProps): ReactElement {
   const bubbleSize = Math.round(size * 0.325);
   return (
-    <Rings size={size} isPulsing={isPulsing}>
-      <View style={styles.bubble(bubbleSize)}>
-        <Icon name={icon} size={Math.round(bubbleSize * 0.53)} color="onPrimary" />
+    <Rings size={size} color={tone} isPulsing={isPulsing}>
+      <View style={styles.bubble(bubbleSize, tone)}>
+        <Icon
+          name={icon}
+          size={Math.round(bubbleSize * 0.53)}
+          color={tone === 'error' ? 'onError' : 'onPrimary'}
+        />
       </View>
       {children}
     </Rings>
@@ -29,13 +41,13 @@ export function Emblem({ icon = 'radio', size = 200, isPulsing, children }: Embl
 }
 
 const styles = StyleSheet.create((theme) => ({
-  bubble: (size: number) => ({
+  bubble: (size: number, fill: ColorName) => ({
     width: size,
     height: size,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: size / 2,
     borderBottomLeftRadius: size / 7,
-    backgroundColor: theme.colors.primary,
+    backgroundColor: theme.colors[fill],
   }),
 }));

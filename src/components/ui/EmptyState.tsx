@@ -10,6 +10,7 @@ import { Emblem } from './Emblem';
 
 interface EmptyStateProps {
   icon?: IconName;
+  tone?: 'primary' | 'error';
   title: string;
   text?: string;
   /** The button for the next step. */
@@ -17,11 +18,11 @@ interface EmptyStateProps {
 }
 
 /** Centres itself in the free space. Its parent must scroll, because large text can exceed the screen. */
-export function EmptyState({ icon, title, text, children }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, tone, title, text, children }: EmptyStateProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <Emblem icon={icon} size={isLargeText ? 132 : 200} />
+      <Emblem icon={icon} tone={tone} size={isLargeText ? 132 : 200} />
       <View style={styles.texts}>
         <AppText centered role="heading" variant="title">
           {title}

@@ -11,6 +11,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { ColorName } from '@/theme/themes';
+
 const PULSE_DURATION_MS = 2400;
 const RINGS = [
   { scale: 1, opacity: 0.05 },
@@ -21,18 +23,19 @@ const RINGS = [
 interface RingsProps {
   /** The diameter of the outer ring. */
   size: number;
+  color?: ColorName;
   /** Sends a wave outwards, to show a search in progress. */
   isPulsing?: boolean;
   /** Centred. An absolutely positioned child is placed within the square of `size`. */
   children: ReactNode;
 }
 
-export function Rings({ size, isPulsing = false, children }: RingsProps): ReactElement {
+export function Rings({ size, color = 'primary', isPulsing = false, children }: RingsProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <View aria-hidden style={styles.container(size)}>
       {RINGS.map(({ scale, opacity }) => (
-        <View key={scale} style={[styles.ring(Math.round(size * scale)), { opacity }]} />
+        <View key={scale} style={[styles.ring(Math.round(size * scale), color), { opacity }]} />
       ))}
       {isPulsing && !isMotionReduced && <Pulse size={size} />}
       {children}
@@ -54,7 +57,7 @@ function Pulse({ size }: { size: number }): ReactElement {
     transform: [{ scale: interpolate(progress.get(), [0, 1], [0.3, 1]) }],
   }));
 
-  return <Animated.View style={[styles.ring(size), pulseStyle]} />;
+  return <Animated.View style={[styles.ring(size, 'primary'), pulseStyle]} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -65,11 +68,11 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
   }),
-  ring: (diameter: number) => ({
+  ring: (diameter: number, color: ColorName) => ({
     position: 'absolute',
     width: diameter,
     height: diameter,
     borderRadius: diameter / 2,
-    backgroundColor: theme.colors.primary,
+    backgroundColor: theme.colors[color],
   }),
 }));
