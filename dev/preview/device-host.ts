@@ -6,12 +6,24 @@ import type { DeviceStorage } from './storage/device-storage';
 
 export const DEVICE_IDS = ['device-1', 'device-2', 'device-3'];
 
+export const STARTUP_FAILURES = [
+  'storageUnavailable',
+  'storageFull',
+  'databaseTooNew',
+  'identityKeyMissing',
+  'unexpected',
+] as const;
+
 export interface DeviceControls {
   isInRange: boolean;
   isInBackground: boolean;
   isPermissionDenied: boolean;
   areRadiosOff: boolean;
   isStorageFull: boolean;
+  /** Only Android needs these two. */
+  missingService: 'location' | 'playServices' | 'none';
+  /** Takes effect at the next start of the app. */
+  startupFailure: (typeof STARTUP_FAILURES)[number] | 'none';
   biometricResult: AuthenticationResult | 'no passcode';
   /** Each increment interrupts the current recording. */
   interruptionCount: number;

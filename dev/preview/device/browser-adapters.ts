@@ -1,5 +1,6 @@
 import type { NearbyTransportModule, PlatformAdapters, Sharing } from '@/platform/interfaces';
 import { ATTACHMENT_DIRECTORY } from '@/services/attachments/attachment-files';
+import { AppError } from '@/utils/app-error';
 import type { FakeDevice } from '../../fakes/fake-device';
 import { exportFile } from '../../fakes/fake-sharing';
 import type { DeviceControls, DeviceHost } from '../device-host';
@@ -17,6 +18,7 @@ export function createBrowserAdapters(device: FakeDevice, host: DeviceHost): Pla
   system.logError = (error) => console.error(error);
   system.hideSplashScreen = () => document.documentElement.setAttribute('data-started', '');
 
+  injectStartupFailure(device, host);
   applyControls(device, host.controls.getState());
   const unsubscribe = host.controls.subscribe((controls, previousControls) => {
     applyControls(device, controls);
@@ -47,6 +49,17 @@ function applyControls(
   biometrics.hasCredential = controls.biometricResult !== 'no passcode';
   if (controls.biometricResult !== 'no passcode') biometrics.result = controls.biometricResult;
   appState.setStatus(controls.isInBackground ? 'background' : 'active');
+}
+
+/** Every startup reads the settings, so the selected failure is thrown there and the stored data stays intact. */
+function injectStartupFailure({ keyValueStorage }: FakeDevice, host: DeviceHost): void {
+  const getItem = keyValueStorage.getItem.bind(keyValueStorage);
+  keyValueStorage.getItem = async (key) => {
+    const { startupFailure } = host.controls.getState();
+    if (startupFailure === 'none') return getItem(key);
+    const message = `startupFailure is ${startupFailure}`;
+    throw startupFailure === 'unexpected' ? new Error(message) : new AppError(startupFailure, message);
+  };
 }
 
 /** The hub runs in the page, and an array from there is not an `instanceof Uint8Array` in this frame. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { STARTUP_FAILURES } from '../device-host';
 import type { PreviewDevice } from './preview';
 import { Select } from './Select';
 
@@ -25,7 +26,14 @@ function Toggle({ device, name, label }: ToggleProps): ReactElement {
 }
 
 export function DeviceControlBar({ device }: { device: PreviewDevice }): ReactElement {
-  const { biometricResult, interruptionCount, fileDeletionCount, restartCount } = useStore(device.controls);
+  const {
+    missingService,
+    startupFailure,
+    biometricResult,
+    interruptionCount,
+    fileDeletionCount,
+    restartCount,
+  } = useStore(device.controls);
   const { setState } = device.controls;
   return (
     <div className="device-controls" role="group" aria-label={`${device.label} controls`}>
@@ -47,6 +55,20 @@ export function DeviceControlBar({ device }: { device: PreviewDevice }): ReactEl
           <Toggle device={device} name="isPermissionDenied" label="Permission denied" />
           <Toggle device={device} name="areRadiosOff" label="Radios off" />
           <Toggle device={device} name="isStorageFull" label="Storage full" />
+          {device.options.os === 'android' && (
+            <Select
+              label="Missing service"
+              values={['none', 'location', 'playServices']}
+              initialValue={missingService}
+              onChange={(service) => setState({ missingService: service })}
+            />
+          )}
+          <Select
+            label="Startup failure"
+            values={['none', ...STARTUP_FAILURES]}
+            initialValue={startupFailure}
+            onChange={(failure) => setState({ startupFailure: failure })}
+          />
           <Select
             label="Biometric result"
             values={['success', 'failed', 'cancelled', 'no passcode']}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { SCENARIO_NAMES } from '../options';
+import { MAX_CROWD_SIZE, setCrowdSize } from './crowd';
 import { resetScenario, type Preview } from './preview';
 import { Select } from './Select';
 
@@ -37,6 +38,12 @@ export function PageControls({ preview }: { preview: Preview }): ReactElement {
         values={['wifi', 'bluetooth']}
         initialValue="wifi"
         onChange={(profileName) => preview.hub.setLinkProfile(profileName)}
+      />
+      <Select
+        label="Crowd"
+        values={['0', '10', String(MAX_CROWD_SIZE)]}
+        initialValue="0"
+        onChange={(size) => setCrowdSize(preview.hub, Number(size))}
       />
       <button className="button" onClick={() => void resetScenario(preview)}>
         Reset data

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { NearbyRequirement } from '@/platform/interfaces';
 import type { ExternalFile } from '../../fakes/fake-sharing';
 import { Hub } from '../../hub/hub';
 import { DEVICE_IDS, type DeviceControls, type DeviceHost, type PickerRequest } from '../device-host';
@@ -31,6 +32,8 @@ const INITIAL_CONTROLS: DeviceControls = {
   isPermissionDenied: false,
   areRadiosOff: false,
   isStorageFull: false,
+  missingService: 'none',
+  startupFailure: 'none',
   biometricResult: 'success',
   interruptionCount: 0,
   fileDeletionCount: 0,
@@ -56,6 +59,17 @@ async function storeScenario(devices: PreviewDevice[], { scenario }: PreviewOpti
   await Promise.all(snapshots.map((snapshot, index) => devices[index]?.storage.saveSnapshot(snapshot)));
 }
 
+function listUnmetRequirements(
+  { areRadiosOff, missingService }: DeviceControls,
+  { os }: PreviewOptions,
+): NearbyRequirement[] {
+  const requirements: NearbyRequirement[] = [];
+  if (areRadiosOff) requirements.push('wifi');
+  if (areRadiosOff && os === 'android') requirements.push('bluetooth');
+  if (missingService !== 'none') requirements.push(missingService);
+  return requirements;
+}
+
 function createPreviewDevice(id: string, label: string, hub: Hub, options: PreviewOptions): PreviewDevice {
   const picker = createStore<OpenPicker | null>(() => null);
   const controls = createStore(() => INITIAL_CONTROLS);
@@ -64,9 +78,8 @@ function createPreviewDevice(id: string, label: string, hub: Hub, options: Previ
     if (hasChanged('isInRange')) hub.setInRange(id, state.isInRange);
     if (hasChanged('isInBackground')) hub.setSuspended(id, state.isInBackground);
     if (hasChanged('isPermissionDenied')) hub.setPermissionDenied(id, state.isPermissionDenied);
-    if (hasChanged('areRadiosOff')) {
-      const radios = options.os === 'ios' ? (['wifi'] as const) : (['bluetooth', 'wifi'] as const);
-      hub.setUnmetRequirements(id, state.areRadiosOff ? [...radios] : []);
+    if (hasChanged('areRadiosOff') || hasChanged('missingService')) {
+      hub.setUnmetRequirements(id, listUnmetRequirements(state, options));
     }
     // Ends the connections when the process dies rather than when the next one starts.
     if (hasChanged('restartCount')) hub.createModule(id);

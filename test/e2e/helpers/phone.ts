@@ -69,6 +69,14 @@ export class Phone {
     return this.operateMenu(() => this.controls.getByLabel('storage full').setChecked(isFull));
   }
 
+  setMissingService(service: DeviceControls['missingService']): Promise<void> {
+    return this.operateMenu(() => this.controls.getByLabel('Missing service').selectOption(service));
+  }
+
+  setStartupFailure(failure: DeviceControls['startupFailure']): Promise<void> {
+    return this.operateMenu(() => this.controls.getByLabel('Startup failure').selectOption(failure));
+  }
+
   setBiometricResult(result: DeviceControls['biometricResult']): Promise<void> {
     return this.operateMenu(() => this.controls.getByLabel('Biometric result').selectOption(result));
   }

@@ -10,3 +10,7 @@ export async function capturePhone(phone: Phone, name: string): Promise<void> {
   await phone.screen.page().waitForTimeout(ANIMATION_DURATION_MS);
   await phone.screen.screenshot({ path: `screenshots/${variant}/${name}.png` });
 }
+
+export function formatKebabCase(camelCaseName: string): string {
+  return camelCaseName.replace(/[A-Z]/g, '-$&').toLowerCase();
+}
