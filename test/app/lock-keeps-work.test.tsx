@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { GRACE_PERIOD_MS } from '@/stores/lock-state';
 
 import { pressUnlock, renderAppWithAppLock, returnToLockScreen } from '../helpers/locks';
@@ -65,7 +67,8 @@ test('an open sheet keeps its text', async () => {
   expect(app.getByDisplayValue('Deniz Y')).toBeOnTheScreen();
 });
 
-test('a backup that runs behind the lock is ready after unlocking', async () => {
+/** The app moves to the background, and so locks, as the backup starts. */
+async function createBackupBehindLock() {
   const { network, app } = await renderAppWithAppLock();
   const createBackup = app.backup.createBackup.bind(app.backup);
   jest.spyOn(app.backup, 'createBackup').mockImplementation((...parameters) => {
@@ -74,11 +77,27 @@ test('a backup that runs behind the lock is ready after unlocking', async () => 
   });
   await app.openScreen('Backup');
   await app.press('Use a passphrase', 'switch');
-
   await app.press('Create backup');
   await network.settleTraffic();
+  return app;
+}
+
+test('a backup that runs behind the lock is ready after unlocking', async () => {
+  const app = await createBackupBehindLock();
   expect(app.getByText('Earshot is locked')).toBeOnTheScreen();
 
   await app.setInBackground(false);
+
   expect(await app.findByText('Your backup is ready')).toBeOnTheScreen();
+});
+
+test('a backup that ends behind the lock is announced only after unlocking', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  const app = await createBackupBehindLock();
+  expect(announce).not.toHaveBeenCalled();
+
+  await app.setInBackground(false);
+  await app.findByText('Your backup is ready');
+
+  expect(announce).toHaveBeenCalledWith('Your backup is ready');
 });

@@ -1,6 +1,6 @@
-import { createRandomId } from '@/protocol/ids';
-import { encodeAdvertisedName } from '@/transport/advertised-name';
+import { INVITE_TIMEOUT_MS } from '@/transport/constants';
 
+import { setCrowdSize } from '../../dev/network/crowd';
 import { declineInvites } from '../connections/helpers/phone-state';
 import { renderAppWithPeer, renderOnboardedApp } from '../helpers/render-app';
 
@@ -46,7 +46,7 @@ test('waits for an answer until the invite expires', async () => {
   const { network, app } = await renderSentInvite();
   expect(app.getByText('Waiting for an answer')).toBeOnTheScreen();
 
-  await network.advanceTime(30_000);
+  await network.advanceTime(INVITE_TIMEOUT_MS);
 
   expect(app.getByText('No answer')).toBeOnTheScreen();
 });
@@ -63,12 +63,9 @@ test('opens the chat with a known person who is out of range', async () => {
 
 test('renders only the first rows of 100 peers', async () => {
   const { network, app } = await renderOnboardedApp();
-  for (let index = 0; index < 100; index += 1) {
-    const advertisedName = encodeAdvertisedName({ iid: createRandomId(app.device.random), n: 'Guest' });
-    await network.hub.createModule(`guest-${index}`).startAdvertising(advertisedName);
-  }
+  setCrowdSize(network.hub, 100);
 
   await app.press('100 people nearby');
 
-  expect((await app.findAllByText('Guest')).length).toBeLessThan(30);
+  expect((await app.findAllByText('Available')).length).toBeLessThan(30);
 });

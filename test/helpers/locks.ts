@@ -41,3 +41,11 @@ export function deferPromptResult(app: RenderedApp) {
   app.device.biometrics.result = new Promise((resolve) => (resolveResult = resolve));
   return (result: AuthenticationResult) => resolveResult(result);
 }
+
+/** Returns every mounted element, hidden or not, whose text or label matches `pattern`. */
+export function listMountedElements(app: RenderedApp, pattern: RegExp) {
+  return [
+    ...app.queryAllByText(pattern, INCLUDE_HIDDEN),
+    ...app.queryAllByLabelText(pattern, INCLUDE_HIDDEN),
+  ];
+}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { MAX_CROWD_SIZE, setCrowdSize } from '../../network/crowd';
 import { SCENARIO_NAMES } from '../options';
-import { MAX_CROWD_SIZE, setCrowdSize } from './crowd';
 import { resetScenario, type Preview } from './preview';
 import { Select } from './Select';
 

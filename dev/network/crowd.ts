@@ -1,7 +1,7 @@
 import { createRandomId } from '@/protocol/ids';
 import { encodeAdvertisedName } from '@/transport/advertised-name';
-import { createFakeRandomSource } from '../../fakes/fake-crypto';
-import type { Hub } from '../../hub/hub';
+import { createFakeRandomSource } from '../fakes/fake-crypto';
+import type { Hub } from '../hub/hub';
 
 export const MAX_CROWD_SIZE = 100;
 
