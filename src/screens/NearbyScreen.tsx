@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { NearbyHelp } from '@/components/nearby/NearbyHelp';
 import { NearbyOverview } from '@/components/nearby/NearbyOverview';
 import { NearbyPersonRow } from '@/components/nearby/NearbyPersonRow';
 import { useIsSustained } from '@/components/nearby/useIsSustained';
+import { CardList } from '@/components/ui/CardList';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -15,7 +15,6 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { useContacts } from '@/hooks/useContacts';
 import { useNearby } from '@/hooks/useNearby';
 import { useOpenDirectChat } from '@/hooks/useOpenChat';
-import { spacing } from '@/theme/tokens';
 
 const HELP_DELAY_MS = 10_000;
 
@@ -47,14 +46,13 @@ export function NearbyScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('nearby.title')} />
-      <FlashList
+      <CardList
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<NearbyOverview hasFoundNobody={hasFoundNobody} />}
-        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+        paddingBottom={bottomInset}
       />
     </Screen>
   );

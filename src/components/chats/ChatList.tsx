@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { CardList } from '@/components/ui/CardList';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { spacing } from '@/theme/tokens';
@@ -24,7 +24,7 @@ export function ChatList({ chats, onEndReached }: ChatListProps): ReactElement {
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <CardList
         data={chats}
         keyExtractor={(chat) => chat.id}
         renderItem={({ item: chat, index }) => (
@@ -32,15 +32,8 @@ export function ChatList({ chats, onEndReached }: ChatListProps): ReactElement {
             <ChatRow chat={chat} />
           </CardListItem>
         )}
-        // The default follows the first visible row, which would hide a chat that moves to the top.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<ChatsBanners hasChats />}
-        contentContainerStyle={{
-          paddingHorizontal: spacing.lg,
-          paddingBottom: bottomInset + buttonHeight + spacing.lg,
-        }}
+        paddingBottom={bottomInset + buttonHeight + spacing.lg}
         onEndReached={onEndReached}
       />
       <View

@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AvailabilityBanner } from '@/components/nearby/AvailabilityBanner';
 import { InviteRow } from '@/components/nearby/InviteRow';
 import { NearbyHelp } from '@/components/nearby/NearbyHelp';
+import { CardList } from '@/components/ui/CardList';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
@@ -18,8 +17,6 @@ import { spacing } from '@/theme/tokens';
 import { buildPickerItems, type PickerItem } from './picker-items';
 import { PresenceRow } from './PresenceRow';
 import type { MemberSelection } from './useMemberSelection';
-
-const CONTENT_CONTAINER_STYLE = { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm };
 
 interface CandidateListProps {
   selection: MemberSelection;
@@ -53,15 +50,12 @@ export function CandidateList({ selection, query }: CandidateListProps): ReactEl
   }
 
   return (
-    <FlashList
+    <CardList
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={CONTENT_CONTAINER_STYLE}
+      paddingBottom={spacing.sm}
       ListHeaderComponent={<AvailabilityBanner style={styles.banner} />}
       ListEmptyComponent={<NoCandidates hasQuery={query.trim() !== ''} hasMembers={memberIds.length > 0} />}
       ListFooterComponent={
@@ -86,17 +80,14 @@ function NoCandidates({ hasQuery, hasMembers }: { hasQuery: boolean; hasMembers:
     );
   }
   return (
-    <View style={styles.nobody}>
-      <EmptyState
-        icon="people"
-        title={t('groups.picker.nobody.title')}
-        text={t(hasMembers ? 'groups.picker.nobody.allAddedText' : 'groups.picker.nobody.text')}
-      />
-    </View>
+    <EmptyState
+      icon="people"
+      title={t('groups.picker.nobody.title')}
+      text={t(hasMembers ? 'groups.picker.nobody.allAddedText' : 'groups.picker.nobody.text')}
+    />
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   banner: { marginTop: theme.spacing.sm },
-  nobody: { marginTop: theme.spacing.xxxl },
 }));

@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardList } from '@/components/ui/CardList';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { Footnote } from '@/components/ui/Footnote';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { MAX_GROUP_MEMBERS } from '@/protocol/limits';
-import { spacing } from '@/theme/tokens';
 import type { Chat, ChatMember } from '@/types/chat';
 
 import { sortMembers } from './member-order';
@@ -43,11 +42,10 @@ export function MemberList({ chat, members, header, footer, onSelectMember }: Me
   const canAddPeople = isAdmin && !isFull;
 
   return (
-    <FlashList
+    <CardList
       data={visibleMembers}
       keyExtractor={(member) => member.installId}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+      paddingBottom={bottomInset}
       ListHeaderComponent={
         <>
           {header}

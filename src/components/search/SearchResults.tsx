@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatRow } from '@/components/chats/ChatRow';
 import { AppText } from '@/components/ui/AppText';
+import { CardList } from '@/components/ui/CardList';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useChatList } from '@/hooks/useChatList';
-import { spacing } from '@/theme/tokens';
 
 import { MessageResultRow } from './MessageResultRow';
 import { buildSearchItems, type SearchItem } from './search-items';
@@ -49,17 +49,14 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   );
 
   return (
-    <FlashList
+    <CardList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => ('message' in item ? 'message' : item.type)}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       ListEmptyComponent={isLoading ? null : emptyState}
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+      paddingBottom={bottomInset}
       onEndReached={loadMore}
     />
   );

@@ -44,8 +44,8 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.spacing.xxl,
-    paddingHorizontal: theme.spacing.xs,
-    paddingVertical: theme.spacing.lg,
+    paddingTop: theme.spacing.xxxl,
+    paddingBottom: theme.spacing.lg,
   },
   texts: { width: '100%', maxWidth: 326, gap: theme.spacing.md },
 }));

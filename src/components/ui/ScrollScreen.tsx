@@ -7,6 +7,8 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { spacing } from '@/theme/tokens';
 
 import { Screen } from './Screen';
+import { ScrollEdge } from './ScrollEdge';
+import { useScrollOverflow } from './useScrollOverflow';
 
 /** The space below the caret that keeps the rest of the field and its error in view. */
 const CARET_CLEARANCE = 56;
@@ -23,6 +25,8 @@ interface ScrollScreenProps {
 export function ScrollScreen({ header, footer, children }: ScrollScreenProps): ReactElement {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { hasOverflow, measurementProps } = useScrollOverflow();
   const hasFooter = Boolean(footer);
   // The keyboard covers the home bar, so the footer's padding for it slides beneath the keyboard.
   const coveredPadding = bottomInset - spacing.md;
@@ -30,10 +34,13 @@ export function ScrollScreen({ header, footer, children }: ScrollScreenProps): R
   return (
     <Screen>
       {header}
+      <ScrollEdge isVisible={isScrolled} />
       <KeyboardAwareScrollView
+        {...measurementProps}
         bottomOffset={CARET_CLEARANCE + (hasFooter ? footerHeight - coveredPadding : 0)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_CONTAINER_STYLE}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
       >
         <View style={[styles.content, { paddingBottom: hasFooter ? spacing.sm : bottomInset }]}>
           {children}
@@ -41,6 +48,7 @@ export function ScrollScreen({ header, footer, children }: ScrollScreenProps): R
       </KeyboardAwareScrollView>
       {hasFooter && (
         <KeyboardStickyView offset={{ opened: coveredPadding }}>
+          <ScrollEdge isVisible={hasOverflow} />
           <View
             style={[styles.footer, { paddingBottom: bottomInset }]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

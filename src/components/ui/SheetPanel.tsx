@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
@@ -15,6 +15,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { MIN_TOUCH_SIZE, spacing, springs } from '@/theme/tokens';
+
+import { useScrollOverflow } from './useScrollOverflow';
 
 const DRAG_ACTIVATION_DISTANCE = 8;
 const DISMISS_PROGRESS = 0.65;
@@ -42,9 +44,8 @@ export function SheetPanel({
   const bottomInset = useBottomInset();
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const panelHeight = useSharedValue(useWindowDimensions().height);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = listHeight !== undefined || Math.round(contentHeight) > Math.round(viewportHeight);
+  const { hasOverflow, measurementProps } = useScrollOverflow();
+  const isScrollable = listHeight !== undefined || hasOverflow;
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
@@ -82,8 +83,7 @@ export function SheetPanel({
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-              onContentSizeChange={(_width, height) => setContentHeight(height)}
+              {...measurementProps}
             >
               {children}
             </ScrollView>
