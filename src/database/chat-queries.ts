@@ -9,9 +9,11 @@ import {
 } from './message-queries';
 import { buildJsonBoolean, buildParticipantFields, getJsonRow, getJsonRows, OWN_INSTALL_ID } from './sql';
 
-export type StoredChatListItem = Omit<ChatListItem, 'lastMessageStatus'> & {
+export interface StoredChatListItem {
+  chat: Omit<ChatListItem, 'lastMessageStatus'>;
+  /** The states of `chat.lastMessage`. */
   recipientStates: RecipientState[];
-};
+}
 
 /** The fields that addressing an envelope needs. */
 export interface ChatAddress extends Pick<Chat, 'id' | 'recipientIds' | 'membership' | 'blocked'> {
@@ -39,6 +41,11 @@ const CHAT_FIELDS = `${ADDRESS_FIELDS},
   'unreadCount', (SELECT count(*) FROM messages WHERE chatId = chats.id AND unread = 1),
   'queuedCount', (SELECT count(DISTINCT messageId) FROM receipts WHERE status = 'queued' AND chatId = chats.id)`;
 
+/** A departed recipient fails a message only when no other recipient has it or waits for it. */
+const HAS_FAILED_MESSAGE = `EXISTS (
+  SELECT 1 FROM receipts AS failed WHERE status = 'failed' AND chatId = chats.id AND (
+    counted OR NOT EXISTS (SELECT 1 FROM receipts WHERE messageId = failed.messageId AND status != 'failed')))`;
+
 export function getChatAddress(database: Database, chatId: string): ChatAddress | null {
   return getJsonRow<ChatAddress>(
     database,
@@ -59,13 +66,12 @@ export function getChat(database: Database, chatId: string): Chat | null {
 export function listChats(database: Database, limit: number): StoredChatListItem[] {
   return getJsonRows<StoredChatListItem>(
     database,
-    `SELECT json_object(${CHAT_FIELDS},
-       'lastActivityAt', chats.lastActivityAt,
-       'draftText', substr(chats.draftText, 1, ${PREVIEW_LENGTH}),
-       'hasFailedMessage', ${buildJsonBoolean(
-         "EXISTS (SELECT 1 FROM receipts WHERE status = 'failed' AND chatId = chats.id AND counted)",
-       )},
-       'lastMessage', json(iif(latest.id IS NULL, NULL, json_object(${buildMessageSummary('latest')}))),
+    `SELECT json_object(
+       'chat', json_object(${CHAT_FIELDS},
+         'lastActivityAt', chats.lastActivityAt,
+         'draftText', substr(chats.draftText, 1, ${PREVIEW_LENGTH}),
+         'hasFailedMessage', ${buildJsonBoolean(HAS_FAILED_MESSAGE)},
+         'lastMessage', json(iif(latest.id IS NULL, NULL, json_object(${buildMessageSummary('latest')})))),
        'recipientStates', ${buildRecipientStates('latest')}
      ) AS json
      FROM ${CHATS_WITH_PEER}
@@ -95,5 +101,5 @@ export function listChatMembers(database: Database, chatId: string): ChatMember[
 }
 
 export function hasLockedChat(database: Database): boolean {
-  return database.getFirstSync('SELECT 1 FROM chats WHERE locked LIMIT 1', []) !== null;
+  return database.getFirstSync('SELECT 1 FROM chats WHERE locked AND NOT hidden LIMIT 1', []) !== null;
 }
