@@ -22,6 +22,8 @@ export class FakeDatabaseStorage implements DatabaseStorage {
     this.files.get(name)?.engine.close();
     // A new engine has the default pragmas.
     const engine = new this.sqlJs.Database(content);
+    // expo-sqlite is compiled with SQLITE_TEMP_STORE=2, and sql.js is not.
+    engine.exec('PRAGMA temp_store = MEMORY');
     const connection = new FakeDatabase(engine, this.disk);
     this.files.set(name, { engine, connection });
     return connection;
