@@ -64,6 +64,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-audio', { enableBackgroundPlayback: false }],
+    // An app built with Xcode 27 crashes at launch without the scene life cycle, which is optional in SDK 57.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     ['expo-localization', { supportedLocales: ['en', 'tr'] }],
     [

@@ -31,6 +31,10 @@ test('declares the Bonjour service that the native module uses', () => {
   expect(infoPlist.NSBonjourServices).toContain(serviceType);
 });
 
+test('adopts the scene life cycle that Xcode 27 requires', () => {
+  expect(infoPlist).toHaveProperty('UIApplicationSceneManifest');
+});
+
 test('declares no background mode', () => {
   expect(infoPlist).not.toHaveProperty('UIBackgroundModes');
 });
