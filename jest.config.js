@@ -9,7 +9,6 @@ const reactNativePackages = [
   '@shopify/flash-list',
   '@expo',
   'expo',
-  'rn-emoji-keyboard',
 ];
 
 /** Runs `*.test.tsx` under the Jest preset of `platform`. */

@@ -3,8 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-// Only the data: the library's keyboard has unlabelled 28-point tabs, and its emojis overlap with large text.
-import { emojisByCategory } from 'rn-emoji-keyboard';
 
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
@@ -18,7 +16,7 @@ import { joinLabel } from '@/utils/join-label';
 import { Emoji } from './Emoji';
 import { EmojiButton } from './EmojiButton';
 import { type EmojiCategory, EmojiCategoryTabs } from './EmojiCategoryTabs';
-import { applySkinTone, getNextSkinTone, searchEmojis } from './emojis';
+import { applySkinTone, getNextSkinTone, listEmojis, searchEmojis } from './emojis';
 
 const WINDOW_HEIGHT_FRACTION = 0.58;
 const MIN_COLUMN_WIDTH = 46;
@@ -56,15 +54,16 @@ export function EmojiPicker({ visible, onClose, ...browserProps }: EmojiPickerPr
 function EmojiBrowser({ selectedEmoji, onSelect }: EmojiBrowserProps): ReactElement {
   const { t } = useTranslation();
   const columnCount = Math.floor((useWindowDimensions().width - 2 * spacing.sm) / MIN_COLUMN_WIDTH);
+  const [entries] = useState(listEmojis);
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<EmojiCategory>('smileys_emotion');
   const [skinTone, setSkinTone] = useState('');
 
   const isSearching = query.trim() !== '';
-  const entries = emojisByCategory.flatMap(({ title, data }) =>
-    isSearching || title === category ? data : [],
-  );
-  const emojis = searchEmojis(entries, query).map((entry) => applySkinTone(entry, skinTone));
+  const visibleEntries = isSearching
+    ? searchEmojis(entries, query)
+    : entries.filter((entry) => entry.category === category);
+  const emojis = visibleEntries.map((entry) => applySkinTone(entry, skinTone));
   const skinToneSample = `✋${skinTone}`;
 
   return (

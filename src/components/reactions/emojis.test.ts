@@ -1,10 +1,8 @@
-import { emojisByCategory } from 'rn-emoji-keyboard';
-
 import { emojiSchema } from '@/protocol/text-schemas';
 
-import { applySkinTone, QUICK_REACTIONS, searchEmojis, SKIN_TONES } from './emojis';
+import { applySkinTone, listEmojis, QUICK_REACTIONS, searchEmojis, SKIN_TONES } from './emojis';
 
-const ENTRIES = emojisByCategory.flatMap((category) => category.data);
+const ENTRIES = listEmojis();
 const OFFERED_EMOJIS = SKIN_TONES.flatMap((skinTone) =>
   ENTRIES.map((entry) => applySkinTone(entry, skinTone)),
 );
@@ -22,8 +20,13 @@ test.each([
   ['✌️', '✌🏽'],
   ['🕵️‍♀️', '🕵🏽‍♀️'],
   ['👩‍❤️‍👨', '👩🏽‍❤️‍👨🏽'],
+  ['🤝', '🤝🏽'],
+  ['🧑‍🤝‍🧑', '🧑🏽‍🤝‍🧑🏽'],
+  ['🫶', '🫶🏽'],
 ])('applies a skin tone to %s', (emoji, expected) => {
-  expect(applySkinTone({ emoji, name: '', toneEnabled: true }, '\u{1F3FD}')).toBe(expected);
+  const entry = ENTRIES.find((candidate) => candidate.emoji === emoji);
+
+  expect(applySkinTone(entry, '\u{1F3FD}')).toBe(expected);
 });
 
 test.each(['FLASHLIGHT', '🔦', 'camping dark'])('finds an emoji by "%s"', (query) => {
