@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { MediaHeader } from '@/components/attachments/MediaHeader';
 import { MediaScreen } from '@/components/attachments/MediaScreen';
+import { useShareAttachment } from '@/components/attachments/useShareAttachment';
 import { ZoomablePhoto } from '@/components/attachments/ZoomablePhoto';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -12,7 +13,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMessage } from '@/hooks/useMessage';
-import { useShareAttachment } from '@/hooks/useShareAttachment';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactElement {
@@ -55,7 +55,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
               icon="share-outline"
               iconSize={24}
               variant="media"
-              label={t('attachments.share')}
+              label={t('common.share')}
               onPress={shareAttachment}
             />
           }

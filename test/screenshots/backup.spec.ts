@@ -31,7 +31,7 @@ test('back up, delete and restore', async ({ openPhone, page, t }) => {
   const protectionSwitch = phone.app.getByRole('switch', { name: t('backup.create.usePassphrase') });
 
   await phone.getButton(t('chats.settings')).click();
-  await phone.getButton(new RegExp(`^${t('settings.data.backUp')}`)).click();
+  await phone.getButton(new RegExp(`^${t('backup.create.title')}`)).click();
   await capturePhone(phone, 'backup-form');
   await protectionSwitch.click();
   await capturePhone(phone, 'backup-unprotected');
@@ -58,13 +58,13 @@ test('back up, delete and restore', async ({ openPhone, page, t }) => {
   await phone.getButton(t('common.back')).click();
   await capturePhone(phone, 'backup-leave');
   await phone.getButton(t('backup.create.leave.cancel')).click();
-  await phone.getButton(t('backup.result.share')).click();
+  await phone.getButton(t('common.share')).click();
   await capturePhone(phone, 'backup-shared');
   await phone.getButton(t('backup.result.save')).click();
   await capturePhone(phone, 'backup-saved');
   await phone.getButton(t('common.done')).click();
 
-  await phone.getButton(t('settings.data.deleteAll')).click();
+  await phone.getButton(t('backup.delete.action')).click();
   await capturePhone(phone, 'delete-all-data');
   await phone.getButton(t('backup.delete.confirm')).click();
 
@@ -98,7 +98,7 @@ test('restore failures and replacement', async ({ openPhone, t }) => {
   ] as const;
 
   await phone.getButton(t('chats.settings')).click();
-  await phone.getButton(t('settings.data.restore')).click();
+  await phone.getButton(t('backup.restore.title')).click();
   await phone.getButton(t('backup.restore.chooseFile')).click();
   for (const [code, bytes] of invalidFiles) {
     await uploadBytes(phone, bytes);

@@ -64,7 +64,7 @@ export function BackupResult({ file }: { file: BackupFile }): ReactElement {
         />
       )}
       <Button
-        title={t('backup.result.share')}
+        title={t('common.share')}
         variant="text"
         disabled={save.isPending || share.isPending}
         onPress={() => share.mutate()}

@@ -42,7 +42,7 @@ export function ChatHeader({ chat }: { chat: Chat }): ReactElement {
   const isGroup = chat.type === 'group';
   const openInfo = (): void => navigation.navigate(isGroup ? 'GroupInfo' : 'ChatInfo', { chatId: chat.id });
   const connectButton = status.canConnect && (
-    <Button small title={t('chat.header.connect')} onPress={() => connect.mutate()} />
+    <Button small title={t('nearby.connect')} onPress={() => connect.mutate()} />
   );
 
   return (

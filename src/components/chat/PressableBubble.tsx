@@ -4,14 +4,14 @@ import { type AccessibilityProps, Pressable, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { MenuTarget } from '@/components/message-actions/menu-target';
-import { useMessageTime } from '@/hooks/useMessageTime';
 import { useSenderName } from '@/hooks/useSenderName';
 import type { Chat } from '@/types/chat';
 import type { Message } from '@/types/message';
 
 import { buildBubbleLabel } from './bubble-label';
-import type { MessageRowData } from '@/utils/message-rows';
+import type { MessageRowData } from './message-rows';
 import { MessageBubble } from './MessageBubble';
+import { useMessageTime } from './useMessageTime';
 
 const LONG_PRESS_DELAY_MS = 350;
 
@@ -51,8 +51,8 @@ export function PressableBubble({ chat, row, canReply, callbacks }: PressableBub
     role: 'article',
     'aria-label': buildBubbleLabel(t, message, useSenderName(message), useMessageTime(message)),
     accessibilityActions: [
-      { name: 'longpress', label: t('chat.bubble.openMenu') },
-      ...(canReply ? [{ name: 'reply', label: t('chat.bubble.reply') }] : []),
+      { name: 'longpress', label: t('actions.menu.title') },
+      ...(canReply ? [{ name: 'reply', label: t('actions.menu.reply') }] : []),
       ...(message.replyTo ? [{ name: 'showOriginal', label: t('chat.bubble.showOriginal') }] : []),
     ],
     onAccessibilityAction: ({ nativeEvent: { actionName } }) => {

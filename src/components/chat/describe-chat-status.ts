@@ -49,7 +49,7 @@ function describeGroupStatus(t: TFunction, statuses: (PeerStatus | undefined)[])
 
 /** Returns the line under the name in the chat header. */
 export function describeChatStatus(t: TFunction, chat: Chat, peers: NearbyState['peers']): ChatStatus {
-  if (chat.blocked) return { text: t('chat.header.blocked'), color: 'error', canConnect: false };
+  if (chat.blocked) return { text: t('settings.blocked.status'), color: 'error', canConnect: false };
   if (chat.membership !== 'active') {
     return { text: t('chat.header.notMember'), color: 'textMuted', canConnect: false };
   }

@@ -41,7 +41,8 @@ export function ChatRowLayout({
   const isLargeText = useIsLargeText();
   const isInRange = useIsInRange(chat.recipientIds) && chat.membership === 'active';
   const suffix = useSameNameSuffix(chat.peerId);
-  const timeText = useFormatters().formatTimeOrDate(time);
+  const { formatCount, formatTimeOrDate } = useFormatters();
+  const timeText = formatTimeOrDate(time);
   const isGroup = chat.type === 'group';
 
   const label = joinLabel(
@@ -50,7 +51,8 @@ export function ChatRowLayout({
     isGroup && t('chats.row.group'),
     chat.locked && t('chats.row.locked'),
     isInRange && t('common.presence.inRange'),
-    unreadCount > 0 && t('chats.row.unread', { count: unreadCount }),
+    unreadCount > 0 &&
+      t('chat.list.unread', { count: unreadCount, formattedCount: formatCount(unreadCount) }),
     contentLabel,
     timeText,
   );

@@ -40,7 +40,7 @@ export function buildMessagePreview(
 function buildLatestContent(t: TFunction, chat: ChatListItem, hidePreviews: boolean): ContentPreview {
   const draftText = chat.locked || hidePreviews ? '' : sanitizeLine(chat.draftText);
   if (draftText !== '') return { prefix: t('chats.row.draft'), isDraft: true, text: draftText };
-  if (!chat.lastMessage) return { text: t('chats.row.noMessages') };
+  if (!chat.lastMessage) return { text: t('chat.empty.title') };
   return buildMessagePreview(t, chat, chat.lastMessage, hidePreviews);
 }
 

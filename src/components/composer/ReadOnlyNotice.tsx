@@ -24,7 +24,7 @@ export function ReadOnlyNotice({ chat }: { chat: Chat }): ReactElement {
         {membership === 'active' ? t('chat.readOnly.blocked', { name }) : t(`chat.readOnly.${membership}`)}
       </AppText>
       {peerId !== null && (
-        <Button small title={t('chat.readOnly.unblock')} onPress={() => unblock.mutate(peerId)} />
+        <Button small title={t('settings.blocked.unblock')} onPress={() => unblock.mutate(peerId)} />
       )}
     </View>
   );

@@ -19,7 +19,7 @@ export function ForwardChatRow({ chat, checked, onPress }: ForwardChatRowProps):
   const isGroup = chat.type === 'group';
   const presenceText = usePresenceText(id, null);
   const statusText = isGroup
-    ? t('actions.forward.members', { count: chat.recipientIds.length + 1 })
+    ? t('groups.memberCount', { count: chat.recipientIds.length + 1 })
     : presenceText;
 
   return (

@@ -75,7 +75,7 @@ function NoCandidates({ hasQuery, hasMembers }: { hasQuery: boolean; hasMembers:
       <EmptyState
         icon="search"
         title={t('groups.picker.noResults.title')}
-        text={t('groups.picker.noResults.text')}
+        text={t('search.tryAnotherName')}
       />
     );
   }

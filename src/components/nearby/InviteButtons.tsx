@@ -62,7 +62,7 @@ export function InviteButtons({ prompt, onDismiss }: InviteButtonsProps): ReactE
       <Button
         small
         variant="destructiveText"
-        title={t('nearby.incoming.block')}
+        title={t('settings.blocked.block')}
         disabled={disabled}
         style={styles.blockButton}
         onPress={() => block.mutate(invite)}

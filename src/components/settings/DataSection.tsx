@@ -22,19 +22,19 @@ export function DataSection(): ReactElement {
       <Card separatorInset="icon">
         <OptionRow
           icon="archive"
-          title={t('settings.data.backUp')}
+          title={t('backup.create.title')}
           value={lastBackupAt === null ? undefined : formatDate(lastBackupAt)}
           onPress={() => navigation.navigate('Backup')}
         />
         <OptionRow
           icon="refresh"
-          title={t('settings.data.restore')}
+          title={t('backup.restore.title')}
           onPress={() => navigation.navigate('Restore')}
         />
         <OptionRow
           icon="trash"
           tone="error"
-          title={t('settings.data.deleteAll')}
+          title={t('backup.delete.action')}
           onPress={() => setIsConfirmingDeletion(true)}
         />
       </Card>

@@ -55,8 +55,6 @@ export const actions = {
     chooseChats: 'Choose one or more chats',
     selected_one: '{{count}} chat selected',
     selected_other: '{{count}} chats selected',
-    members_one: '{{count}} member',
-    members_other: '{{count}} members',
     locked: 'Locked chat',
     done: 'Forwarded',
     noChats: {

@@ -18,7 +18,6 @@ export const attachments = {
     },
   },
   preparing: 'Preparing…',
-  share: 'Share',
   openFile: 'Open {{fileName}}',
   openPhoto: 'Open photo',
   photoUnreadable: 'This photo can’t be shown',

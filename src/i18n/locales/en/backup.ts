@@ -57,7 +57,6 @@ export const backup = {
       text: 'Keep a copy somewhere other than this phone, in case you lose it.',
     },
     save: 'Save to a folder',
-    share: 'Share',
     saveFailed: 'The backup wasn’t saved. Choose another folder.',
   },
   restore: {

@@ -6,12 +6,10 @@ export const chat = {
   header: {
     chatInfo: 'Chat info',
     groupInfo: 'Group info',
-    connect: 'Connect',
     outOfRange: 'Out of range — messages will queue',
     connectedCount_one: '{{connectedCount}} of {{count}} person connected',
     connectedCount_other: '{{connectedCount}} of {{count}} people connected',
     onlyMember: 'Only you',
-    blocked: 'Blocked',
     notMember: 'Not a member',
   },
   pins: {
@@ -42,8 +40,6 @@ export const chat = {
   bubble: {
     quote: 'in reply to {{name}}: {{text}}',
     ownQuote: 'in reply to you: {{text}}',
-    reply: 'Reply',
-    openMenu: 'Message options',
     showOriginal: 'Show the original message',
   },
   composer: {
@@ -58,8 +54,7 @@ export const chat = {
   },
   readOnly: {
     blocked: 'You blocked {{name}}. Unblock to chat again.',
-    unblock: 'Unblock',
     removed: 'You can’t send messages because you were removed from this group.',
-    left: 'You left this group, so you can’t send messages in it any more.',
+    left: 'You can’t send messages because you left this group.',
   },
 } as const;

@@ -16,13 +16,10 @@ export const chats = {
   },
   row: {
     hiddenPreview: 'Message',
-    noMessages: 'No messages yet',
     draft: 'Draft',
     group: 'Group',
     locked: 'Locked',
     queued_one: '{{count}} queued',
     queued_other: '{{count}} queued',
-    unread_one: '{{count}} unread message',
-    unread_other: '{{count}} unread messages',
   },
 } as const;

@@ -10,6 +10,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   send: 'Send',
+  share: 'Share',
   tryAgain: 'Try again',
   search: 'Search',
   clearSearch: 'Clear search',

@@ -14,7 +14,7 @@ export const groups = {
       allAddedText:
         'Everyone you know is in this group. New people appear here when they open Earshot near you.',
     },
-    noResults: { title: 'Nobody found', text: 'Check the spelling or try another name.' },
+    noResults: { title: 'Nobody found' },
   },
   form: {
     name: 'Group name',
@@ -69,7 +69,7 @@ export const groups = {
     text: 'You keep the earlier messages, but can’t send or get new ones. Only the admin can add you back.',
     lastMemberText: 'You’re the last member, so the group ends when you leave. You keep its messages.',
     successorTitle: '{{name}} becomes the admin.',
-    successorText: 'The handover reaches each member when you’re next near them.',
+    successorText: 'Each member finds out when you’re next near them.',
     confirm: 'Leave',
   },
   delete: {

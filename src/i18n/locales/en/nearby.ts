@@ -59,7 +59,6 @@ export const nearby = {
     waiting_other: '{{count}} more invites waiting',
     accept: 'Accept',
     decline: 'Decline',
-    block: 'Block',
     blocked: '{{name}} is blocked',
     undo: 'Undo',
     endedTitle: 'This invite has ended',

@@ -10,7 +10,7 @@ export const settings = {
     visibleOn: 'People nearby can invite you',
     visibleOff: 'Hidden, but you can invite others',
     autoReconnect: 'Auto-reconnect',
-    autoReconnectOn: 'No invite for people you know',
+    autoReconnectOn: 'People you know need no invite',
     autoReconnectOff: 'Every connection needs a tap',
   },
   privacy: {
@@ -31,9 +31,6 @@ export const settings = {
   },
   data: {
     heading: 'Your data',
-    backUp: 'Back up',
-    restore: 'Restore',
-    deleteAll: 'Delete all data',
   },
   about: {
     title: 'Earshot collects no data',
@@ -61,7 +58,8 @@ export const settings = {
     autoReconnectOff: 'Connects only after a tap',
     autoReconnectDisabled: 'Off for everyone in Settings',
     idsHeading: 'Verify identity',
-    idsNote: 'Compare these with {{name}}. If both phones show the same two IDs, nobody is in between.',
+    idsNote:
+      'Compare these with {{name}}. If both phones show the same two IDs, you’re really chatting with each other.',
     copyId: 'Copies the ID',
     idCopied: 'ID copied',
   },

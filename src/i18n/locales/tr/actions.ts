@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 export const actions: Translation<'actions'> = {
   menu: {
     title: 'Mesaj seçenekleri',
-    retry: 'Yeniden dene',
+    retry: 'Tekrar dene',
     reply: 'Yanıtla',
     edit: 'Düzenle',
     forward: 'İlet',
@@ -17,16 +17,16 @@ export const actions: Translation<'actions'> = {
   copied: 'Kopyalandı',
   pinReplaced: {
     title: 'En eskisinin yerine sabitlendi',
-    text: 'Bir sohbette en fazla {{maxPins}} mesaj sabit kalır.',
+    text: 'Bir sohbette en fazla {{maxPins}} mesaj sabitlenebilir.',
   },
   deletion: {
     deleteForMe: {
-      title: 'Senden silinsin mi?',
+      title: 'Mesaj senden silinsin mi?',
       text: 'Bu mesaj yalnızca bu telefondan silinir.',
     },
     deleteForEveryone: {
-      title: 'Herkesten silinsin mi?',
-      text: 'Herkes, sana bağlandığında bunun yerinde “Mesaj silindi” görür.',
+      title: 'Mesaj herkesten silinsin mi?',
+      text: 'Sana bağlanan herkes bu mesajın yerinde “Mesaj silindi” yazısını görür.',
     },
     cancelsSending: '{{names}} bu mesajı henüz almadı. Silersen gönderim iptal edilir.',
   },
@@ -39,7 +39,7 @@ export const actions: Translation<'actions'> = {
   },
   emojiPicker: {
     title: 'Bir tepki seç',
-    noResults: 'Emoji bulunamadı. İngilizce bir sözcükle aramayı dene.',
+    noResults: 'Emoji bulunamadı. İngilizce bir kelimeyle aramayı dene.',
     skinTone: 'Ten rengini değiştir',
     categories: {
       smileys_emotion: 'Yüz ifadeleri',
@@ -60,8 +60,6 @@ export const actions: Translation<'actions'> = {
     chooseChats: 'En az bir sohbet seç',
     selected_one: '{{count}} sohbet seçildi',
     selected_other: '{{count}} sohbet seçildi',
-    members_one: '{{count}} üye',
-    members_other: '{{count}} üye',
     locked: 'Kilitli sohbet',
     done: 'İletildi',
     noChats: {
@@ -83,8 +81,8 @@ export const actions: Translation<'actions'> = {
     deliveredAt: 'Teslim edildi {{time}}',
     readAt: 'Okundu {{time}}',
     outOfRangeSince: 'Menzil dışında · Son görülme {{time}}',
-    inRange: 'Menzilde, henüz bağlı değil',
-    waiting: 'Bağlı, gönderim bekleniyor',
+    inRange: 'Yakınında, henüz bağlı değil',
+    waiting: 'Bağlı, birazdan gönderilecek',
     sending: 'Yolda',
     failed: 'Teslim edilemedi',
     blocked: 'Engellendi. Engeli kaldırınca gönderilir.',

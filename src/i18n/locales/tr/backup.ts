@@ -27,8 +27,8 @@ export const backup: Translation<'backup'> = {
     confirmationRequired: 'Parolayı bir kez daha gir',
     mismatch: 'Parolalar aynı değil',
     containsPassphrase: 'İpucunda parolanın kendisi olamaz',
-    passphraseNote: 'Parola olmadan bu yedeği kimse açamaz, sen bile. İpucu ise gizli değildir.',
-    unprotectedWarning: 'Dosya kimin eline geçerse sohbetlerini okuyabilir ve senin adına yazışabilir.',
+    passphraseNote: 'Parola olmadan bu yedeği sen dahil kimse açamaz. İpucu gizli tutulmaz.',
+    unprotectedWarning: 'Dosyaya ulaşan herkes sohbetlerini okuyabilir ve senin adına yazışabilir.',
     cloudNote:
       'Telefonunun bulut yedeği Earshot’ı kapsamaz. Sohbetlerini ve kimliğini yalnızca bir yedek dosyasıyla geri getirebilirsin.',
     submit: 'Yedek oluştur',
@@ -55,10 +55,9 @@ export const backup: Translation<'backup'> = {
     },
     saved: {
       title: 'Yedek kaydedildi',
-      text: 'Telefonun kaybolabilir; bir kopyasını başka bir yerde de sakla.',
+      text: 'Telefonun kaybolabilir; yedeğin bir kopyasını başka bir yerde de sakla.',
     },
     save: 'Klasöre kaydet',
-    share: 'Paylaş',
     saveFailed: 'Yedek kaydedilemedi. Başka bir klasör seç.',
   },
   restore: {
@@ -75,8 +74,8 @@ export const backup: Translation<'backup'> = {
     authenticate: 'Yedeği geri yüklemek için kilidi aç',
     phases: {
       key: 'Parola doğrulanıyor…',
-      messages: 'Mesajlar okunuyor…',
-      media: 'Fotoğraf ve dosyalar okunuyor…',
+      messages: 'Mesajlar kontrol ediliyor…',
+      media: 'Fotoğraf ve dosyalar kontrol ediliyor…',
     },
   },
   confirm: {
@@ -124,7 +123,7 @@ export const backup: Translation<'backup'> = {
   },
   delete: {
     title: 'Tüm veriler silinsin mi?',
-    text: 'Sohbetlerin, fotoğrafların, dosyaların, sıradaki mesajların, kişilerin, ayarların ve kimliğin bu telefondan silinir. Bu işlem geri alınamaz.',
+    text: 'Sohbetlerin, fotoğrafların, dosyaların, sırada bekleyen mesajların, kişilerin, ayarların ve kimliğin bu telefondan silinir. Bu işlem geri alınamaz.',
     note: 'Mesajlarının başkalarındaki kopyaları ve kaydettiğin yedek dosyaları silinmez.',
     action: 'Tüm verileri sil',
     confirm: 'Her şeyi sil',

@@ -8,12 +8,10 @@ export const chat: Translation<'chat'> = {
   header: {
     chatInfo: 'Sohbet bilgisi',
     groupInfo: 'Grup bilgisi',
-    connect: 'Bağlan',
-    outOfRange: 'Menzil dışında — mesajlar sıraya girer',
-    connectedCount_one: '{{count}} kişiden {{connectedCount}} kişi bağlı',
-    connectedCount_other: '{{count}} kişiden {{connectedCount}} kişi bağlı',
+    outOfRange: 'Menzil dışında — mesajlar sıraya alınır',
+    connectedCount_one: '{{connectedCount}}/{{count}} kişi bağlı',
+    connectedCount_other: '{{connectedCount}}/{{count}} kişi bağlı',
     onlyMember: 'Yalnızca sen',
-    blocked: 'Engellendi',
     notMember: 'Üye değilsin',
   },
   pins: {
@@ -44,8 +42,6 @@ export const chat: Translation<'chat'> = {
   bubble: {
     quote: '{{name}} adlı kişiye yanıt: {{text}}',
     ownQuote: 'senin mesajına yanıt: {{text}}',
-    reply: 'Yanıtla',
-    openMenu: 'Mesaj seçenekleri',
     showOriginal: 'Asıl mesajı göster',
   },
   composer: {
@@ -60,7 +56,6 @@ export const chat: Translation<'chat'> = {
   },
   readOnly: {
     blocked: '{{name}} adlı kişiyi engelledin.',
-    unblock: 'Engeli kaldır',
     removed: 'Bu gruptan çıkarıldığın için mesaj gönderemezsin.',
     left: 'Bu gruptan ayrıldığın için mesaj gönderemezsin.',
   },

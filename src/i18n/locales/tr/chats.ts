@@ -18,13 +18,10 @@ export const chats: Translation<'chats'> = {
   },
   row: {
     hiddenPreview: 'Mesaj',
-    noMessages: 'Henüz mesaj yok',
     draft: 'Taslak',
     group: 'Grup',
     locked: 'Kilitli',
     queued_one: '{{count}} sırada',
     queued_other: '{{count}} sırada',
-    unread_one: '{{count}} okunmamış mesaj',
-    unread_other: '{{count}} okunmamış mesaj',
   },
 };

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const errors: Translation<'errors'> = {
   unexpected: 'Bir şeyler ters gitti. Tekrar dene.',
-  storageUnavailable: 'Earshot depolama alanını açamıyor',
+  storageUnavailable: 'Earshot, depolama alanını açamıyor',
   databaseTooNew: 'Bu veriler için Earshot’ın daha yeni bir sürümü gerekiyor',
   identityKeyMissing: 'Earshot kimliğinin anahtarı bulunamadı',
   storageFull: 'Telefonunda yer kalmadı. Biraz yer açıp tekrar dene.',

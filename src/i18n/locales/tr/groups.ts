@@ -8,14 +8,14 @@ export const groups: Translation<'groups'> = {
     sections: { known: 'Tanıdıkların', new: 'Yakındaki yeni kişiler' },
     inviteNote: 'Yeni kişilere önce davet gider; kabul edince seçilirler.',
     choosePeople_one: '{{count}} kişi seç',
-    choosePeople_other: 'En çok {{count}} kişi seç',
+    choosePeople_other: 'En fazla {{count}} kişi seç',
     selected: '{{selectedCount}}/{{capacity}} kişi seçildi',
     nobody: {
       title: 'Henüz eklenecek kimse yok',
       text: 'Yakınındakiler Earshot’ı açınca burada görünür.',
       allAddedText: 'Tanıdığın herkes bu grupta. Yakınındaki yeni kişiler Earshot’ı açınca burada görünür.',
     },
-    noResults: { title: 'Kimse bulunamadı', text: 'Yazımı kontrol et ya da başka bir ad dene.' },
+    noResults: { title: 'Kimse bulunamadı' },
   },
   form: {
     name: 'Grup adı',
@@ -29,7 +29,7 @@ export const groups: Translation<'groups'> = {
     next: 'İleri',
     detailsTitle: 'Gruba ad ver',
     action: 'Grubu oluştur',
-    note: 'Yönetici sen olacaksın. Menzil dışındakilere grup, bir sonraki karşılaşmanızda ulaşır.',
+    note: 'Yönetici sen olacaksın. Menzil dışındakiler grubu bir sonraki karşılaşmanızda görür.',
     unanswered: '{{names}} henüz yanıt vermedi. Grubu şimdi oluşturursan sonradan ekleyebilirsin.',
   },
   edit: {
@@ -38,7 +38,7 @@ export const groups: Translation<'groups'> = {
   },
   add: { title: 'Kişi ekle', action: 'Ekle', done: 'Gruba eklendi' },
   adminOnly: {
-    title: 'Bu grupta yetkin yok',
+    title: 'Düzenleme yetkin yok',
     text: 'Grubu yalnızca yönetici düzenleyebilir, yeni kişileri de o ekler.',
   },
   info: {
@@ -61,12 +61,12 @@ export const groups: Translation<'groups'> = {
   remove: {
     action: 'Gruptan çıkar',
     title: '{{name}} gruptan çıkarılsın mı?',
-    text: 'Eski mesajlar onda kalır ama yeni mesaj gönderip alamaz. Uzaktakiler bunu sonra öğrenir.',
+    text: 'Eski mesajlar onda kalır ama yeni mesaj gönderip alamaz. Menzil dışındakiler bunu sonra öğrenir.',
     confirm: 'Çıkar',
   },
   leave: {
     action: 'Gruptan ayrıl',
-    title: 'Gruptan ayrılıyor musun?',
+    title: 'Gruptan ayrılmak istiyor musun?',
     text: 'Eski mesajlar sende kalır ama yeni mesaj gönderip alamazsın. Seni yalnızca yönetici geri ekleyebilir.',
     lastMemberText: 'Son üye sensin, ayrılınca grup sona erer. Mesajlar sende kalır.',
     successorTitle: 'Yeni yönetici {{name}} olacak.',

@@ -17,12 +17,12 @@ export const lock: Translation<'lock'> = {
   },
   unlock: 'Kilidi aç',
   failed: 'Doğrulanamadı. Tekrar dene.',
-  cancelled: 'Hazır olduğunda “Kilidi aç”a dokun.',
+  cancelled: 'Hazır olduğunda kilidi aç.',
   noCredential: {
     title: 'Telefonunda şifre yok',
     text: 'Kilidin yeniden çalışması için ayarlardan bir şifre belirle.',
     action: 'Kilitsiz aç',
   },
   passcodeRequired: 'Kilit kullanmak için önce telefonunun ayarlarından bir şifre belirle.',
-  stillEnabled: 'Sen olduğunu doğrulamadan kilit kaldırılamaz.',
+  stillEnabled: 'Kilidi kaldırmak için sen olduğunu doğrula.',
 };

@@ -7,9 +7,9 @@ export const onboarding: Translation<'onboarding'> = {
     android: 'Telefondan telefona, Wi-Fi ve Bluetooth ile.\nİnternet, hesap ya da numara gerekmez.',
   },
   permission: {
-    ios: 'Birazdan iPhone’un, diğer iPhone’ları bulmak için yerel ağ izni isteyecek. Android telefonlara ulaşamaz. Uçak modunda bile Wi-Fi açık kalsın.',
+    ios: 'Birazdan telefonun, diğer iPhone’ları bulmak için yerel ağ izni isteyecek. Android telefonlara ulaşamaz. Uçak modunda bile Wi-Fi açık kalsın.',
     android:
-      'Birazdan telefonun, diğer Android telefonları bulmak için yakındaki cihazlar ve konum izni isteyecek. iPhone’lara ulaşamaz. Earshot konumunu asla okumaz.',
+      'Birazdan telefonun, diğer Android telefonları bulmak için yakındaki cihazlar ve konum izni isteyecek. iPhone’lara ulaşamaz. Earshot, konumunu asla okumaz.',
   },
   illustration: { question: 'Çekmiyor mu?', answer: 'Buradayım 👋' },
   nameLabel: 'Adın',

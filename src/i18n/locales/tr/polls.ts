@@ -8,7 +8,7 @@ export const polls: Translation<'polls'> = {
   viewVotes_one: '{{count}} oyu gör',
   viewVotes_other: '{{count}} oyu gör',
   noVotes: 'Henüz oy yok',
-  withdrawHint: 'Oyunu geri çeker',
+  withdrawHint: 'Verdiğin oyu geri çeker',
   voters_one: '{{count}} kişi oy verdi',
   voters_other: '{{count}} kişi oy verdi',
   composer: {

@@ -4,7 +4,7 @@ export const settings: Translation<'settings'> = {
   title: 'Ayarlar',
   name: {
     change: 'Adını değiştir',
-    note: 'Yakındakiler bu adı görür. Tanıdıklarına bir sonraki bağlantıda ulaşır.',
+    note: 'Yakındakiler seni bu adla görür. Yeni adın, tanıdıklarına bir sonraki bağlantıda ulaşır.',
   },
   nearby: {
     heading: 'Yakındakiler',
@@ -19,7 +19,7 @@ export const settings: Translation<'settings'> = {
     heading: 'Gizlilik',
     readReceipts: 'Okundu bilgisi',
     readReceiptsOn: 'Mesajların okunduğu görünür',
-    readReceiptsOff: 'Göndermezsin, göremezsin',
+    readReceiptsOff: 'Ne sen görürsün ne de onlar',
     hidePreviews: 'Önizlemeyi gizle',
     hidePreviewsNote: 'Sohbet listesinde ve bildirimlerde',
     appLockNote: 'Yüz, parmak izi ya da şifre',
@@ -33,9 +33,6 @@ export const settings: Translation<'settings'> = {
   },
   data: {
     heading: 'Verilerin',
-    backUp: 'Yedekle',
-    restore: 'Geri yükle',
-    deleteAll: 'Tüm verileri sil',
   },
   about: {
     title: 'Earshot veri toplamaz',
@@ -54,7 +51,7 @@ export const settings: Translation<'settings'> = {
       'Bağlantınız hemen kesilir. Yakındakiler’de görünmez; gruplarda bile aranızda davet ya da mesaj gidip gelmez. Ona haber verilmez.',
     unblock: 'Engeli kaldır',
     unblockPerson: '{{name}} adlı kişinin engelini kaldır',
-    unblocked: '{{name}} için engel kaldırıldı',
+    unblocked: '{{name}} adlı kişinin engeli kaldırıldı',
     status: 'Engellendi',
   },
   chatInfo: {
@@ -64,7 +61,7 @@ export const settings: Translation<'settings'> = {
     autoReconnectDisabled: 'Ayarlar’da herkes için kapalı',
     idsHeading: 'Kimliği doğrula',
     idsNote:
-      'Bunları {{name}} ile karşılaştır. İki telefonda da aynı iki kimlik görünüyorsa aranızda kimse yok demektir.',
+      'Bunları {{name}} ile karşılaştır. İki telefonda da aynı iki kimlik görünüyorsa gerçekten birbirinizle yazışıyorsunuz.',
     copyId: 'Kimliği kopyalar',
     idCopied: 'Kimlik kopyalandı',
   },

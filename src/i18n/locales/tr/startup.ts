@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const startup: Translation<'startup'> = {
   storageUnavailable: {
-    title: 'Earshot sohbetlerini açamıyor',
+    title: 'Sohbetlerin açılamıyor',
     text: 'Hiçbir şey silinmedi. Telefonunu yeniden başlatıp tekrar dene.',
   },
   storageFull: {
@@ -19,6 +19,6 @@ export const startup: Translation<'startup'> = {
   },
   unexpected: {
     title: 'Bir şeyler ters gitti',
-    text: 'Sohbetlerin ve sıradaki mesajların hâlâ bu telefonda.',
+    text: 'Sohbetlerin ve sırada bekleyen mesajların hâlâ bu telefonda.',
   },
 };
