@@ -10,6 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import { useChat } from '@/hooks/useChat';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNotices } from '@/hooks/useNotices';
+import { useDistinctNames } from '@/hooks/useSameNameSuffix';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -23,7 +24,7 @@ export function AddMembersScreen({ navigation, route }: ScreenProps<'AddMembers'
   const isAdmin = useIsAdmin(chat);
   const selection = useMemberSelection(chat?.recipientIds ?? []);
   const selectedIds = selection.selectedContacts.map((contact) => contact.installId);
-  const selectedNames = selection.selectedContacts.map((contact) => contact.displayName);
+  const selectedNames = useDistinctNames(selection.selectedContacts);
   const addMembers = useAction(
     () => groups.addMembers(chatId, selectedIds),
     () => {

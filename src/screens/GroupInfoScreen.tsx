@@ -34,7 +34,10 @@ export function GroupInfoScreen({ navigation, route }: ScreenProps<'GroupInfo'>)
 
   return (
     <Screen>
-      <ScreenHeader action={openEditor && { title: t('common.edit'), onPress: openEditor }} />
+      <ScreenHeader
+        title={t('chat.header.groupInfo')}
+        action={openEditor && { title: t('common.edit'), onPress: openEditor }}
+      />
       {chat && (
         <MemberList
           chat={chat}

@@ -74,7 +74,7 @@ const styles = StyleSheet.create((theme) => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: theme.spacing.sm,
-    paddingHorizontal: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.sm,
   },
   title: { maxWidth: 300, marginTop: theme.spacing.lg },

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { PickerScreen } from '@/components/ui/PickerScreen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SelectionBar } from '@/components/ui/SelectionBar';
+import { useDistinctNames } from '@/hooks/useSameNameSuffix';
 
 import { CandidateList } from './CandidateList';
 import type { MemberSelection } from './useMemberSelection';
@@ -29,6 +30,7 @@ export function MemberPicker({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const { selectedContacts, capacity } = selection;
+  const selectedNames = useDistinctNames(selectedContacts);
   const selectedCount = selectedContacts.length;
 
   return (
@@ -37,7 +39,7 @@ export function MemberPicker({
       <SearchField value={query} style={styles.search} onChangeText={setQuery} />
       <CandidateList selection={selection} query={query} />
       <SelectionBar
-        selectedNames={selectedContacts.map((contact) => contact.displayName)}
+        selectedNames={selectedNames}
         emptyText={t('groups.picker.choosePeople', { count: capacity })}
         countText={t('groups.picker.selected', { selectedCount, capacity })}
       >

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
@@ -22,16 +21,13 @@ export function LockScreen({ scope, isInFront = true, header, onUnlock }: LockSc
   const { t } = useTranslation();
   const { result, requestUnlock } = useUnlockPrompt(t(`lock.${scope}.prompt`), isInFront, onUnlock);
   const hasNoCredential = result === 'noCredential';
+  const resultText = result === 'failed' || result === 'cancelled' ? t(`lock.${result}`) : undefined;
+  useAnnouncement(resultText);
 
   const footer = hasNoCredential ? (
     <Button title={t('lock.noCredential.action')} onPress={requestUnlock} />
   ) : (
-    <>
-      {result === 'failed' && (
-        <Banner tone="error" icon="alert-circle" text={t('lock.failed')} style={styles.banner} />
-      )}
-      <Button icon="finger-print" title={t('lock.unlock')} onPress={requestUnlock} />
-    </>
+    <Button icon="finger-print" title={t('lock.unlock')} onPress={requestUnlock} />
   );
 
   return (
@@ -46,8 +42,9 @@ export function LockScreen({ scope, isInFront = true, header, onUnlock }: LockSc
         ) : (
           <EmptyState
             icon="lock-closed"
+            tone={result === 'failed' ? 'error' : 'primary'}
             title={t(`lock.${scope}.title`)}
-            text={result === 'cancelled' ? t('lock.cancelled') : t(`lock.${scope}.text`)}
+            text={resultText ?? t(`lock.${scope}.text`)}
           />
         )}
       </ScrollScreen>
@@ -55,7 +52,6 @@ export function LockScreen({ scope, isInFront = true, header, onUnlock }: LockSc
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0 },
-  banner: { marginBottom: theme.spacing.sm },
-}));
+});

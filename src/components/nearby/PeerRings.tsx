@@ -33,7 +33,7 @@ interface PeerRingsProps {
 export function PeerRings({ identity, peers, isSearching }: PeerRingsProps): ReactElement {
   const overflowCount = peers.length - MARKER_OFFSETS.length;
   return (
-    <Rings size={RINGS_SIZE} isPulsing={isSearching}>
+    <Rings size={RINGS_SIZE} color={isSearching ? 'primary' : 'textMuted'} isPulsing={isSearching}>
       <Avatar id={identity.installId} name={identity.displayName} size={60} />
       {MARKER_OFFSETS.map((offset, index) => {
         const peer = peers[index];

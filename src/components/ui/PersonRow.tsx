@@ -59,7 +59,7 @@ export function PersonRow({
       <Avatar id={id} name={avatarName} isGroup={isGroup} isInRange={isInRange} />
       <View style={rowStyles.texts}>
         <View style={[styles.nameLine, isLargeText && styles.wrappedNameLine]}>
-          <AppText variant="bodyStrong" numberOfLines={isLargeText ? undefined : 2} style={styles.name}>
+          <AppText variant="bodyStrong" numberOfLines={isLargeText ? undefined : 1} style={styles.name}>
             {name}
           </AppText>
           {suffix !== undefined && <IdSuffixChip suffix={suffix} />}
