@@ -5,7 +5,6 @@ import { buildNearbyItems, type NearbyItem } from '@/components/nearby/nearby-it
 import { NearbyHelp } from '@/components/nearby/NearbyHelp';
 import { NearbyOverview } from '@/components/nearby/NearbyOverview';
 import { NearbyPersonRow } from '@/components/nearby/NearbyPersonRow';
-import { useIsSustained } from '@/components/nearby/useIsSustained';
 import { CardList } from '@/components/ui/CardList';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { Screen } from '@/components/ui/Screen';
@@ -13,6 +12,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useContacts } from '@/hooks/useContacts';
+import { useIsSustained } from '@/hooks/useIsSustained';
 import { useNearby } from '@/hooks/useNearby';
 import { useOpenDirectChat } from '@/hooks/useOpenChat';
 

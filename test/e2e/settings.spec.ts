@@ -102,3 +102,14 @@ test('with auto-reconnect off, a returning contact is connected only after a tap
 
   await expect(deniz.getText(/^Connected$/)).toBeVisible();
 });
+
+test('the second half of a double tap does not reach the sheet that the first opened', async ({
+  openPhone,
+}) => {
+  const deniz = await openPhone('sample');
+  await deniz.getButton('Settings').click();
+
+  await deniz.getButton('Delete all data').dblclick();
+
+  await expect(deniz.getButton('Delete everything')).toBeInViewport({ ratio: 1 });
+});

@@ -2,11 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { useAdapters } from '@/hooks/useAdapters';
 import { useIsContentVisible } from '@/hooks/useIsContentVisible';
+import { useIsSustained } from '@/hooks/useIsSustained';
 import { useNearby } from '@/hooks/useNearby';
 import { useServiceEvent } from '@/hooks/useServiceEvent';
 import type { IncomingInvite } from '@/services/connections/nearby-state';
-
-import { useIsSustained } from './useIsSustained';
 
 /** A tap within this time was meant for whatever was on screen before the invite. */
 const ANSWER_DELAY_MS = 600;

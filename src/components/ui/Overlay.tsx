@@ -21,9 +21,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useIsBehindLock } from '@/hooks/useIsBehindLock';
+import { useIsSustained } from '@/hooks/useIsSustained';
 import { springs } from '@/theme/tokens';
 
 import { Portal } from './Portal';
+
+/** A tap within this time of opening is the second half of a double tap, and must not confirm anything. */
+const TOUCH_DELAY_MS = 350;
 
 type ScrimColor = 'scrim' | 'scrimStrong' | 'mediaBackground';
 
@@ -54,6 +58,7 @@ function MountedOverlay({
   const { t } = useTranslation();
   const screenNavigation = useContext(NavigationContext);
   const isBehindLock = useIsBehindLock();
+  const acceptsTouches = useIsSustained(visible, TOUCH_DELAY_MS);
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
@@ -88,6 +93,7 @@ function MountedOverlay({
           />
         </Animated.View>
         <FreezableContent isFrozen={!visible}>{children(progress)}</FreezableContent>
+        {!acceptsTouches && <View collapsable={false} style={styles.touchBlocker} />}
       </View>
     </Portal>
   );
@@ -103,5 +109,6 @@ const FreezableContent = memo(
 
 const styles = StyleSheet.create((theme) => ({
   fill: { flex: 1 },
+  touchBlocker: { position: 'absolute', inset: 0 },
   scrim: (color: ScrimColor) => ({ position: 'absolute', inset: 0, backgroundColor: theme.colors[color] }),
 }));
