@@ -28,6 +28,16 @@ describe('a row of Chats', () => {
     expect(await app.findByRole('button', { name: /^Elif, second, 2 queued,/ })).toBeOnTheScreen();
   });
 
+  test('omits the draft of a chat that has become read-only', async () => {
+    const { app, peer, chatId } = await renderAppWithPeer();
+    app.chats.saveDraft(chatId, { text: 'see you', replyToId: null });
+    await app.findByText(/Draft: see you/);
+
+    app.contacts.setBlocked(peer, true);
+
+    expect(await app.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
   test('reveals neither message nor draft with hidden previews', async () => {
     const { network, app, peer, chatId } = await renderAppWithPeer();
     peer.messages.sendText(chatId, 'secret message');

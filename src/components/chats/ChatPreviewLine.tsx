@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { StatusTick } from '@/components/ui/StatusTick';
 import { useIsLargeText } from '@/hooks/useFontScale';
 
-import type { ChatPreview } from './chat-preview';
+import { type ChatPreview, truncatePrefix } from './chat-preview';
 
 export function ChatPreviewLine({ preview }: { preview: ChatPreview }): ReactElement {
   const isLargeText = useIsLargeText();
@@ -29,7 +29,7 @@ export function ChatPreviewLine({ preview }: { preview: ChatPreview }): ReactEle
       )}
       {prefix !== undefined && (
         <AppText variant={isDraft ? 'detailStrong' : 'detail'} color={isDraft ? 'primary' : 'textMuted'}>
-          {`${prefix}: `}
+          {`${truncatePrefix(prefix)}: `}
         </AppText>
       )}
       {icon && (

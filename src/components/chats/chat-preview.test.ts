@@ -2,7 +2,7 @@ import { createI18n } from '@/i18n/create-i18n';
 import type { ChatListItem } from '@/types/chat';
 import type { MessageSummary } from '@/types/message';
 
-import { buildChatPreview } from './chat-preview';
+import { buildChatPreview, truncatePrefix } from './chat-preview';
 
 const { t } = createI18n(['en']);
 
@@ -81,4 +81,11 @@ test('reveals nothing of a locked chat', () => {
 
 test('reveals nothing when previews are hidden', () => {
   expect(buildPreview({ draftText: 'secret' }, true)).toEqual({ text: 'Message', status: null });
+});
+
+test.each([
+  ['Elif', 'Elif'],
+  ['👩‍👩‍👧 Elif Nur Karaosmanoğlu', '👩‍👩‍👧 Elif Nur Ka…'],
+])('shortens the sender %s to %s', (prefix, expectedPrefix) => {
+  expect(truncatePrefix(prefix)).toBe(expectedPrefix);
 });

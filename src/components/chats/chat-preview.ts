@@ -1,10 +1,14 @@
 import type { TFunction } from 'i18next';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { describeMessage } from '@/i18n/describe-message';
 import type { IconName } from '@/theme/icon-name';
 import type { Chat, ChatListItem } from '@/types/chat';
 import type { MessageStatus, MessageSummary } from '@/types/message';
+import { isChatWritable } from '@/utils/chat-status';
 import { sanitizeLine } from '@/utils/text';
+
+const MAX_PREFIX_LENGTH = 14;
 
 interface ContentPreview {
   /** The sender in a group, or "Draft". */
@@ -38,7 +42,9 @@ export function buildMessagePreview(
 }
 
 function buildLatestContent(t: TFunction, chat: ChatListItem, hidePreviews: boolean): ContentPreview {
-  const draftText = chat.locked || hidePreviews ? '' : sanitizeLine(chat.draftText);
+  // A read-only chat has no composer in which its draft could be cleared.
+  const showsDraft = isChatWritable(chat) && !chat.locked && !hidePreviews;
+  const draftText = showsDraft ? sanitizeLine(chat.draftText) : '';
   if (draftText !== '') return { prefix: t('chats.row.draft'), isDraft: true, text: draftText };
   if (!chat.lastMessage) return { text: t('chat.empty.title') };
   return buildMessagePreview(t, chat, chat.lastMessage, hidePreviews);
@@ -56,4 +62,12 @@ export function buildChatPreview(t: TFunction, chat: ChatListItem, hidePreviews:
 
 export function formatPreviewText({ prefix, text }: ContentPreview): string {
   return prefix === undefined ? text : `${prefix}: ${text}`;
+}
+
+/** Cuts a long sender name to `MAX_PREFIX_LENGTH` graphemes, so that the message fits on the same line. */
+export function truncatePrefix(prefix: string): string {
+  const graphemes = [...splitGraphemes(prefix)];
+  if (graphemes.length <= MAX_PREFIX_LENGTH) return prefix;
+  const keptText = graphemes.slice(0, MAX_PREFIX_LENGTH - 1).join('');
+  return `${keptText.trimEnd()}…`;
 }
