@@ -1,6 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 export const MIN_TOUCH_SIZE = 44;
+export const HEADER_HEIGHT = 56;
 /** The largest system text scale for which the layouts are designed. */
 export const MAX_FONT_SCALE = 2;
 

@@ -5,12 +5,14 @@ import FlashMessage, { FlashMessageTransition } from 'react-native-flash-message
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { NoticeCard } from '@/components/ui/NoticeCard';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useIsBehindLock } from '@/hooks/useIsBehindLock';
 import { type Notice, type Notices, NoticesContext } from '@/hooks/useNotices';
+import { HEADER_HEIGHT } from '@/theme/tokens';
 import { getErrorCode } from '@/utils/app-error';
 import { joinLabel } from '@/utils/join-label';
+
+import { NoticeCard } from './NoticeCard';
 
 const NOTICE_DURATION_MS = 4000;
 
@@ -67,7 +69,8 @@ export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
         <FlashMessage
           ref={flashMessageRef}
           canRegisterAsDefault={false}
-          position={{ top }}
+          // Below the header, so that Back stays within reach.
+          position={{ top: top + HEADER_HEIGHT }}
           duration={NOTICE_DURATION_MS}
           animated={!isMotionReduced}
           transitionConfig={(progress) => FlashMessageTransition(progress, 'top')}

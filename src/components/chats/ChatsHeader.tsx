@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { HEADER_HEIGHT } from '@/theme/tokens';
 
 /** The largest scale at which the Turkish title fits beside both buttons on a 320-point phone. */
 const MAX_TITLE_FONT_SCALE = 1.25;
@@ -45,7 +46,7 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing.sm,
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingLeft: theme.spacing.xl,
     paddingRight: theme.spacing.lg,
     paddingBottom: theme.spacing.xs,

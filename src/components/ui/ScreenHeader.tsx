@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useIsLargeText } from '@/hooks/useFontScale';
-import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { HEADER_HEIGHT, MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -67,7 +67,12 @@ export function ScreenHeader({ title, leading = 'back', onBack, action }: Screen
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: theme.spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: HEADER_HEIGHT,
+    paddingHorizontal: theme.spacing.md,
+  },
   title: { flex: 1, padding: theme.spacing.xs },
   trailing: { minWidth: MIN_TOUCH_SIZE },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: theme.spacing.md },

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { AppPressable } from '@/components/ui/AppPressable';
+import { AppText } from '@/components/ui/AppText';
+import { IconTile } from '@/components/ui/IconTile';
 import type { Notice } from '@/hooks/useNotices';
 import type { IconName } from '@/theme/icon-name';
 import type { Tone } from '@/theme/tones';
-
-import { AppPressable } from './AppPressable';
-import { AppText } from './AppText';
-import { IconTile } from './IconTile';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'checkmark-circle',
