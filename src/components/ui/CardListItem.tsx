@@ -2,25 +2,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Separator, type SeparatorInset } from './Separator';
+import { Separator } from './Separator';
 
 interface CardListItemProps {
   isFirst: boolean;
   isLast: boolean;
-  separatorInset?: SeparatorInset;
   children: ReactNode;
 }
 
 /** One row of a virtualized list. Consecutive items look like one `Card`. */
-export function CardListItem({
-  isFirst,
-  isLast,
-  separatorInset = 'avatar',
-  children,
-}: CardListItemProps): ReactElement {
+export function CardListItem({ isFirst, isLast, children }: CardListItemProps): ReactElement {
   return (
     <View style={styles.item(isFirst, isLast)}>
-      {!isFirst && <Separator inset={separatorInset} />}
+      {!isFirst && <Separator inset="avatar" />}
       {children}
     </View>
   );

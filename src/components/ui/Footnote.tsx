@@ -3,15 +3,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from './AppText';
 
-interface FootnoteProps {
-  text: string;
-  color?: 'textMuted' | 'warning' | 'error';
-}
-
 /** The explanation below a card or a field, with the margins around it. */
-export function Footnote({ text, color = 'textMuted' }: FootnoteProps): ReactElement {
+export function Footnote({ text }: { text: string }): ReactElement {
   return (
-    <AppText variant="footnote" color={color} style={styles.footnote}>
+    <AppText variant="footnote" color="textMuted" style={styles.footnote}>
       {text}
     </AppText>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -11,8 +11,6 @@ import { Icon } from './Icon';
 
 interface MessageSummaryLineProps {
   message: MessageSummary;
-  /** A string or an `AppText` before the icon, such as "Elif: ". */
-  prefix?: ReactNode;
   color?: ColorName;
   numberOfLines?: number;
 }
@@ -20,7 +18,6 @@ interface MessageSummaryLineProps {
 /** The icon and text of a message in a chat row, a quote or the pinned bar. */
 export function MessageSummaryLine({
   message,
-  prefix,
   color = 'textMuted',
   numberOfLines = 1,
 }: MessageSummaryLineProps): ReactElement {
@@ -28,7 +25,6 @@ export function MessageSummaryLine({
   const { icon, text } = describeMessage(t, message);
   return (
     <AppText variant="detail" color={color} numberOfLines={numberOfLines} style={styles.line}>
-      {prefix}
       {icon && (
         <>
           <Icon scalesWithText name={icon} size={13} color={color} />{' '}

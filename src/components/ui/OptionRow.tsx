@@ -11,17 +11,15 @@ interface OptionRowProps extends RowTextProps {
   value?: string;
   /** A row with a tone is an action, so it has no chevron. */
   tone?: 'primary' | 'error';
-  disabled?: boolean;
 }
 
-export function OptionRow({ onPress, disabled, ...content }: OptionRowProps): ReactElement {
+export function OptionRow({ onPress, ...content }: OptionRowProps): ReactElement {
   return (
     <AppPressable
       role="button"
       label={joinLabel(content.title, content.value)}
       accessibilityHint={content.subtitle}
       feedback="dim"
-      disabled={disabled}
       onPress={() => onPress()}
     >
       <RowContent {...content} trailing={!content.tone && <Chevron />} />

@@ -31,7 +31,6 @@ interface PersonRowProps {
   onPress?: () => void;
   /** Makes a pressable row a checkbox. */
   checked?: boolean;
-  disabled?: boolean;
   /** The screen reader's label of a pressable row. The default is the name, suffix and subtitle. */
   label?: string;
 }
@@ -48,7 +47,6 @@ export function PersonRow({
   trailing,
   onPress,
   checked,
-  disabled,
   label = joinLabel(name, suffix, subtitle),
 }: PersonRowProps): ReactElement {
   const isLargeText = useIsLargeText();
@@ -83,7 +81,6 @@ export function PersonRow({
       aria-checked={checked}
       feedback="dim"
       haptic={isCheckbox ? 'selection' : undefined}
-      disabled={disabled}
       style={rowStyles.row}
       onPress={() => onPress()}
     >
