@@ -4,15 +4,16 @@ const MIN_TEXT_CONTRAST = 4.5;
 const MIN_GRAPHIC_CONTRAST = 3;
 
 const backgroundsByTextColor: [ColorName, ColorName[]][] = [
-  ['text', ['background', 'surface', 'surfaceMuted', 'primaryTint', 'warningTint', 'errorTint']],
+  ['text', ['background', 'surface', 'surfaceMuted', 'border', 'primaryTint', 'warningTint', 'errorTint']],
   ['textMuted', ['background', 'surface', 'surfaceMuted', 'primaryTint', 'warningTint', 'errorTint']],
   ['primary', ['background', 'surface', 'surfaceMuted', 'primaryTint']],
   ['warning', ['background', 'surface', 'warningTint']],
-  ['error', ['background', 'surface', 'errorTint']],
+  ['error', ['background', 'surface', 'surfaceMuted', 'primaryTint', 'errorTint']],
   ['onPrimary', ['primary']],
   ['onError', ['error']],
   ['onBubbleOutgoing', ['bubbleOutgoing', 'bubbleOutgoingInset']],
   ['onBubbleOutgoingMuted', ['bubbleOutgoing', 'bubbleOutgoingInset']],
+  ['bubbleOutgoing', ['onBubbleOutgoing']],
   ['onMedia', ['mediaBackground']],
 ];
 const colorPairs = backgroundsByTextColor.flatMap(([textColor, backgrounds]) =>
@@ -37,6 +38,13 @@ function getContrastRatio(firstColor: string, secondColor: string) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
+/** `blackScrim` has the form `rgba(0, 0, 0, alpha)`. */
+function blendOverWhite(blackScrim: string) {
+  const alpha = parseFloat(blackScrim.replace('rgba(0, 0, 0, ', ''));
+  const channel = Math.round(255 * (1 - alpha));
+  return `#${channel.toString(16).padStart(2, '0').repeat(3)}`;
+}
+
 describe.each([
   ['light', lightTheme],
   ['dark', darkTheme],
@@ -47,6 +55,11 @@ describe.each([
 
   test.each(Object.entries(accents))('an initial on the %s avatar meets WCAG AA', (_accentName, accent) => {
     expect(getContrastRatio(colors.onAccent, accent)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  test('text on the scrim over a white photo meets WCAG AA', () => {
+    const background = blendOverWhite(colors.mediaScrim);
+    expect(getContrastRatio(colors.onMedia, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
   test.each(['background', 'surface'] as const)('the in-range dot on %s meets WCAG AA', (background) => {
