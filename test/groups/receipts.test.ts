@@ -77,13 +77,48 @@ test('drops the items that were queued for a removed member', async () => {
   expect(countOutboxItems(elif)).toBe(0);
 });
 
-test('fails a message whose recipients were all removed before it arrived', async () => {
-  const { network, deniz, elif, mert, chatId } = await createConnectedGroup();
-  await network.setInRange(deniz, false);
-  const messageId = deniz.messages.sendText(chatId, 'hi');
+test('does not report a failure in the chat list when one of two recipients is removed', async () => {
+  const { network, deniz, elif, mert, chatId } = await createPartlyDeliveredMessage();
 
-  deniz.groups.removeMember(chatId, elif.installId);
   deniz.groups.removeMember(chatId, mert.installId);
+  await network.settleTraffic();
 
-  expect(getStatus(deniz, messageId)).toBe('failed');
+  expect(elif.chats.listChats()[0]).toMatchObject({ id: chatId, hasFailedMessage: false });
+});
+
+test('keeps a message delivered when its recipients read it after leaving', async () => {
+  const { network, deniz, elif, mert, chatId } = await createConnectedGroup();
+  const messageId = deniz.messages.sendText(chatId, 'hi');
+  await network.settleTraffic();
+
+  for (const phone of [elif, mert]) {
+    phone.groups.leaveGroup(chatId);
+    phone.messages.markRead(chatId);
+  }
+  await network.settleTraffic();
+
+  expect(getStatus(deniz, messageId)).toBe('delivered');
+});
+
+describe('a message whose recipients were all removed before it arrived', () => {
+  async function createUndeliverableMessage() {
+    const { network, deniz, elif, mert, chatId } = await createConnectedGroup();
+    await network.setInRange(deniz, false);
+    const messageId = deniz.messages.sendText(chatId, 'hi');
+    deniz.groups.removeMember(chatId, elif.installId);
+    deniz.groups.removeMember(chatId, mert.installId);
+    return { deniz, chatId, messageId };
+  }
+
+  test('fails', async () => {
+    const { deniz, messageId } = await createUndeliverableMessage();
+
+    expect(getStatus(deniz, messageId)).toBe('failed');
+  });
+
+  test('is reported in the chat list', async () => {
+    const { deniz, chatId } = await createUndeliverableMessage();
+
+    expect(deniz.chats.listChats()[0]).toMatchObject({ id: chatId, hasFailedMessage: true });
+  });
 });

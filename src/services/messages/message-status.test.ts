@@ -28,8 +28,14 @@ test.each<[MessageStatus[], MessageStatus]>([
   expect(computeStatus(statuses)).toBe(expectedStatus);
 });
 
-test('is delivered or failed once every recipient has left', () => {
-  expect(computeStatus([], ['delivered', 'failed'])).toBe('delivered');
+test.each(['delivered', 'read'] as const)(
+  'is delivered when every recipient has left and one was %s',
+  (status) => {
+    expect(computeStatus([], [status, 'failed'])).toBe('delivered');
+  },
+);
+
+test('is failed when every recipient left before the delivery', () => {
   expect(computeStatus([], ['failed'])).toBe('failed');
 });
 

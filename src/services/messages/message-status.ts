@@ -8,7 +8,7 @@ export function computeMessageStatus(recipients: RecipientState[]): MessageStatu
   const statuses = recipients.filter((recipient) => recipient.counted).map((recipient) => recipient.status);
   if (statuses.length === 0) {
     // Every recipient has left the group.
-    return recipients.some((recipient) => recipient.status === 'delivered') ? 'delivered' : 'failed';
+    return recipients.every((recipient) => recipient.status === 'failed') ? 'failed' : 'delivered';
   }
   if (statuses.includes('failed')) return 'failed';
   if (statuses.every((status) => status === 'read')) return 'read';
