@@ -31,12 +31,11 @@ export function updateChatLocked(database: Database, chatId: string, locked: boo
   database.runSync('UPDATE chats SET locked = ? WHERE id = ?', [Number(locked), chatId]);
 }
 
-/** The row stays, because its revision keeps an older snapshot from recreating the group. */
+/** The row stays: its revision keeps an older snapshot from recreating the group, and its lock covers a re-add. */
 export function hideChat(database: Database, chatId: string): void {
-  database.runSync(
-    "UPDATE chats SET hidden = 1, locked = 0, draftText = '', draftReplyToId = NULL WHERE id = ?",
-    [chatId],
-  );
+  database.runSync("UPDATE chats SET hidden = 1, draftText = '', draftReplyToId = NULL WHERE id = ?", [
+    chatId,
+  ]);
 }
 
 export function getDraft(database: Database, chatId: string): Draft | null {

@@ -173,6 +173,29 @@ describe('deleting the chat', () => {
     expect(mert.chats.getChat(chatId)).toBeNull();
   });
 
+  test('keeps the lock for a re-add', async () => {
+    const { network, deniz, mert, chatId } = await createConnectedGroup();
+    mert.chats.setLocked(chatId, true);
+    mert.groups.leaveGroup(chatId);
+    mert.groups.deleteGroupChat(chatId);
+    await network.settleTraffic();
+
+    deniz.groups.addMembers(chatId, [mert.installId]);
+    await network.settleTraffic();
+
+    expect(mert.chats.getChat(chatId)).toMatchObject({ locked: true });
+  });
+
+  test('stops counting it as a locked chat', async () => {
+    const { mert, chatId } = await createConnectedGroup();
+    mert.chats.setLocked(chatId, true);
+    mert.groups.leaveGroup(chatId);
+
+    mert.groups.deleteGroupChat(chatId);
+
+    expect(mert.chats.hasLockedChat()).toBe(false);
+  });
+
   test('is undone by a re-add', async () => {
     const { network, deniz, mert, chatId } = await createConnectedGroup();
     mert.groups.leaveGroup(chatId);
