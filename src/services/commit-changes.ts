@@ -51,7 +51,7 @@ function emitChanges({ events, changes }: Transaction): void {
   }
 }
 
-/** SQLite refuses a checkpoint while a search is reading on the same connection. */
+/** SQLite cannot truncate the log while a search or a backup is reading. */
 function scheduleLogTruncation(context: ServiceContext): void {
   void context.pendingTasks.runWhenIdle(() =>
     runBackgroundTask(context, () => truncateWriteAheadLog(context.database)),

@@ -2,6 +2,7 @@ import { SCHEMA_VERSION } from '@/database/migrations';
 import { MANIFEST_PATH } from '@/services/backup/backup-format';
 import { TIME_SLICE_MS } from '@/services/backup/backup-operation';
 
+import { getDatabase } from '../../dev/network/device-network';
 import { createTestBytes, getAttachment, listCacheFiles, sendTestFile } from '../helpers/attachments';
 import { createConnectedPair, createDeliveredMessage, listMessageTexts } from '../helpers/test-network';
 import { createBackupBytes, dumpData, matchBackupError, PROTECTION, restoreBytes } from './backup-helpers';
@@ -55,6 +56,19 @@ test('omits the file of a message that is deleted during the backup', async () =
   await restoreBytes(network, sender, await createBackupBytes(sender, null, deleteOnce));
 
   expect(getAttachment(sender, messageId).isFileMissing).toBe(true);
+});
+
+test('truncates the write-ahead log only after the backup during which a message is deleted', async () => {
+  const { sender, messageId } = await createDeliveredMessage();
+  const execSync = jest.spyOn(getDatabase(sender), 'execSync');
+  const checkpoint = expect.stringContaining('wal_checkpoint');
+
+  await createBackupBytes(sender, null, () => {
+    sender.messages.deleteForMe(messageId);
+    expect(execSync).not.toHaveBeenCalledWith(checkpoint);
+  });
+
+  expect(execSync).toHaveBeenCalledWith(checkpoint);
 });
 
 test('reports each phase, with a fraction that rises to 1', async () => {

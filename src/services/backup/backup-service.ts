@@ -1,10 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { type ContentSummary, getContentSummary } from '@/database/backup-export';
-import { truncateWriteAheadLog } from '@/database/open-database';
 import type { PickedFile } from '@/platform/interfaces';
 
-import { runBackgroundTask } from '../background-task';
 import type { ServiceContext } from '../service-context';
 import type { SettingsService } from '../settings/settings-service';
 import { SECURE_KEYS } from '../storage-keys';
@@ -80,9 +78,6 @@ export class BackupService {
       } catch (error) {
         fileSystem.deleteDirectory(directoryUri);
         throw error;
-      } finally {
-        // The snapshot kept content that was erased during the backup in the write-ahead log.
-        runBackgroundTask(context, () => truncateWriteAheadLog(context.database));
       }
     });
   }
