@@ -14,6 +14,7 @@ const developmentImports = {
   regex: '^(@/)?(\\.\\./)+(dev|test|benchmarks|scripts)(/|$)',
   message: 'Source in src/ must not import development or test code.',
 };
+const testImports = { regex: '^(\\.\\./)+test/', message: 'Source in dev/ must not import test code.' };
 const nonNativeImports = {
   regex: '^(node:|react-dom(/|$)|react-native-web(/|$))',
   message: 'This module is not available on a phone.',
@@ -161,6 +162,11 @@ module.exports = defineConfig([
     files: ['src/{components,screens}/**'],
     ignores: TEST_FILES,
     rules: { 'no-restricted-syntax': ['error', ...restrictedSyntax, colorLiteralSyntax] },
+  },
+  {
+    files: ['dev/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [testImports] }] },
   },
   prettierConfig,
 ]);
