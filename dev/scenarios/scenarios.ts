@@ -1,6 +1,6 @@
 import type { SqlJsStatic } from 'sql.js';
-import { DeviceNetwork } from '../network/device-network';
 import { createFakeDevice, type FakeDevice } from '../fakes/fake-device';
+import { DeviceNetwork } from '../network/device-network';
 import { DEVICE_IDS } from '../preview/device-host';
 import type { PreviewOptions } from '../preview/options';
 import { insertLargeHistory } from './large-history';
@@ -29,7 +29,7 @@ export async function createScenarioDevices(
       insertLargeHistory(deniz, elif);
     }
     const errors = network.phones.flatMap(({ device }) => device.system.loggedErrors);
-    network.dispose();
+    await network.dispose();
     if (errors.length > 0) throw errors[0];
     return [deniz.device, elif.device, jonas.device];
   });

@@ -107,7 +107,7 @@ test('restarts discovery and advertising on returning to the foreground', async 
   const { network, hub, inviter, invitee } = await createStrangers();
   inviter.device.appState.setStatus('background');
   hub.setSuspended(inviter.deviceId, true);
-  const newcomer = await network.addPhone('Mert');
+  const newPhone = await network.addPhone('Mert');
   await network.settleTraffic();
   expect(getPeerStatus(invitee, inviter)).toBeUndefined();
 
@@ -115,7 +115,7 @@ test('restarts discovery and advertising on returning to the foreground', async 
   inviter.device.appState.setStatus('active');
   await network.advanceTime(100);
 
-  expect([getPeerStatus(inviter, newcomer), getPeerStatus(invitee, inviter)]).toEqual([
+  expect([getPeerStatus(inviter, newPhone), getPeerStatus(invitee, inviter)]).toEqual([
     'available',
     'available',
   ]);

@@ -10,16 +10,16 @@ import {
 } from '../helpers/test-network';
 
 /** `phone` is connected to the scripted `peer` and to the real phone `contact`. */
-async function createTrio() {
+async function createPhoneWithTwoPeers() {
   const { network, sender: phone, recipient: contact, chatId: contactChatId } = await createConnectedPair();
   const peer = new ScriptedPeer(network);
   const chatId = await peer.connectPhone(phone);
   return { network, phone, contact, contactChatId, peer, chatId };
 }
 
-type Trio = Awaited<ReturnType<typeof createTrio>>;
+type Fixture = Awaited<ReturnType<typeof createPhoneWithTwoPeers>>;
 
-const INVALID_FIELDS: Record<string, (trio: Trio) => object> = {
+const INVALID_FIELDS: Record<string, (fixture: Fixture) => object> = {
   'an unknown version': () => ({ v: 2 }),
   'an unknown type': () => ({ type: 'typing' }),
   'an unknown kind': () => ({ body: { kind: 'video' } }),
@@ -35,10 +35,10 @@ const INVALID_FIELDS: Record<string, (trio: Trio) => object> = {
 test.each(Object.entries(INVALID_FIELDS))(
   'rejects a message with %s and changes no table',
   async (_name, getFields) => {
-    const trio = await createTrio();
-    const { phone, peer, chatId } = trio;
+    const fixture = await createPhoneWithTwoPeers();
+    const { phone, peer, chatId } = fixture;
     const tables = dumpTables(phone);
-    const envelope = peer.createTextEnvelope(chatId, 'hi', getFields(trio));
+    const envelope = peer.createTextEnvelope(chatId, 'hi', getFields(fixture));
 
     await peer.sendPackets(phone, envelope);
 
@@ -80,12 +80,12 @@ test('stores a valid message that follows invalid packets', async () => {
 });
 
 test("keeps another peer's connection working during invalid packets", async () => {
-  const trio = await createTrio();
-  const { network, phone, contact, contactChatId, peer, chatId } = trio;
+  const fixture = await createPhoneWithTwoPeers();
+  const { network, phone, contact, contactChatId, peer, chatId } = fixture;
   const onConnection = jest.fn();
   network.hub.observeConnections(onConnection);
   const packets = Object.values(INVALID_FIELDS).map((getFields) =>
-    peer.createTextEnvelope(chatId, 'forged', getFields(trio)),
+    peer.createTextEnvelope(chatId, 'forged', getFields(fixture)),
   );
 
   contact.messages.sendText(contactChatId, 'real');
@@ -134,7 +134,7 @@ test.each([
   ['progress', (messageId: string) => ({ messageId, byteOffset: 1 })],
   ['read', (messageId: string) => ({ messageIds: [messageId] })],
 ])("ignores a %s receipt for someone else's message", async (status, getFields) => {
-  const { network, phone, contact, contactChatId, peer, chatId } = await createTrio();
+  const { network, phone, contact, contactChatId, peer, chatId } = await createPhoneWithTwoPeers();
   await network.setInRange(contact, false);
   const messageId = phone.messages.sendText(contactChatId, 'hi');
 

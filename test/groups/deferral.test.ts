@@ -82,11 +82,11 @@ test('keeps the position of a deferred message that is deleted for everyone', as
 
 test('discards a deferred message when the named revision does not list its sender', async () => {
   const { network, deniz, elif, peer, chatId, snapshot } = await createGroupWithScriptedMember();
-  const outsider = new ScriptedPeer(network, 'Oscar');
-  await outsider.connectPhone(elif);
-  await outsider.sendPackets(
+  const nonMember = new ScriptedPeer(network, 'Oscar');
+  await nonMember.connectPhone(elif);
+  await nonMember.sendPackets(
     elif,
-    outsider.createTextEnvelope(chatId, 'intrusion', { groupRevision: snapshot.revision + 1 }),
+    nonMember.createTextEnvelope(chatId, 'intrusion', { groupRevision: snapshot.revision + 1 }),
   );
   expect(JSON.stringify(dumpTables(elif))).toContain('intrusion');
 

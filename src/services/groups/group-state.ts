@@ -82,14 +82,8 @@ export function applySnapshot(
   for (const member of previous ? subtractMembers(previous, current) : []) {
     stopDeliveryToMember(transaction, chatId, member.installId);
   }
-  for (const event of listGroupEvents(
-    previous,
-    current,
-    { actorId, removedId: snapshot.removedId },
-    installId,
-  )) {
-    appendSystemMessage(transaction, chatId, event);
-  }
+  const events = listGroupEvents(previous, current, { actorId, removedId: snapshot.removedId }, installId);
+  for (const event of events) appendSystemMessage(transaction, chatId, event);
 
   const listedMember = findMember(snapshot, installId);
   if (findMember(current, installId)) {
