@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { useUnlockPrompt } from './useUnlockPrompt';
 
