@@ -26,19 +26,20 @@ export function InviteRow({ peer, suffix, onInvite }: InviteRowProps): ReactElem
   const { t } = useTranslation();
   const { installId, displayName: name, isKnown, status } = peer;
   const subtitle = t(`nearby.status.${status}`);
-  const person = { id: installId, name, suffix, subtitle, isInRange: isKnown };
-
-  if (status === 'inviting') {
-    return <PersonRow {...person} trailing={<Pill isTinted text={t('nearby.inviting')} />} />;
-  }
-
+  const isInviting = status === 'inviting';
   const action = isKnown ? 'connect' : 'invite';
+
   return (
     <PersonRow
-      {...person}
+      id={installId}
+      name={name}
+      suffix={suffix}
+      isInRange={isKnown}
+      subtitle={subtitle}
       subtitleColor={STATUS_COLORS[status]}
-      label={joinLabel(t(`nearby.${action}Label`, { name }), suffix, subtitle)}
-      trailing={<Pill text={t(`nearby.${action}`)} />}
+      label={joinLabel(isInviting ? name : t(`nearby.${action}Label`, { name }), suffix, subtitle)}
+      trailing={<Pill isTinted={isInviting} text={t(`nearby.${isInviting ? 'inviting' : action}`)} />}
+      busy={isInviting}
       onPress={onInvite}
     />
   );

@@ -31,6 +31,8 @@ interface PersonRowProps {
   onPress?: () => void;
   /** Makes a pressable row a checkbox. */
   checked?: boolean;
+  /** A pressable row then ignores presses, but stays the control on which a screen reader has its focus. */
+  busy?: boolean;
   /** The screen reader's label of a pressable row. The default is the name, suffix and subtitle. */
   label?: string;
 }
@@ -47,6 +49,7 @@ export function PersonRow({
   trailing,
   onPress,
   checked,
+  busy,
   label = joinLabel(name, suffix, subtitle),
 }: PersonRowProps): ReactElement {
   const isLargeText = useIsLargeText();
@@ -79,6 +82,8 @@ export function PersonRow({
       role={isCheckbox ? 'checkbox' : 'button'}
       label={label}
       aria-checked={checked}
+      aria-busy={busy}
+      disabled={busy}
       feedback="dim"
       haptic={isCheckbox ? 'selection' : undefined}
       style={rowStyles.row}
