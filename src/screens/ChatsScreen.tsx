@@ -19,14 +19,7 @@ export function ChatsScreen(): ReactElement {
     if (chats.length === limit) setLimit(2 * limit);
   }
 
-  if (chats.length === 0 && query === null) {
-    return (
-      <Screen>
-        <ChatsHeader />
-        <EmptyChats />
-      </Screen>
-    );
-  }
+  if (chats.length === 0 && query === null) return <EmptyChats />;
   return (
     <Screen>
       {query === null && <ChatsHeader />}

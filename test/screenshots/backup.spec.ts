@@ -6,7 +6,7 @@ import { writeZip } from '../backup/zip-helpers';
 import { expect, test } from '../e2e/helpers/fixtures';
 import type { Phone } from '../e2e/helpers/phone';
 import { readFixture } from '../fixtures/read-fixture';
-import { capturePhone } from './helpers/capture-phone';
+import { capturePhone, formatKebabCase } from './helpers/capture-phone';
 
 const PASSPHRASE = 'lake camp 2027';
 const BACKUP_TIMEOUT = { timeout: 60_000 };
@@ -103,7 +103,7 @@ test('restore failures and replacement', async ({ openPhone, t }) => {
   for (const [code, bytes] of invalidFiles) {
     await uploadBytes(phone, bytes);
     await expect(phone.getText(t(`backup.failure.${code}.text`))).toBeVisible();
-    await capturePhone(phone, `restore-${code.replace(/[A-Z]/g, '-$&').toLowerCase()}`);
+    await capturePhone(phone, `restore-${formatKebabCase(code)}`);
     await phone.getButton(t('backup.restore.chooseAnotherFile')).click();
   }
   await uploadBytes(phone, backup);

@@ -43,6 +43,7 @@ test('chats and search', async ({ openScenario, t }) => {
   await capturePhone(deniz, 'chats-wifi-off');
   await deniz.setInRange(false);
   await deniz.setRadiosOff(false);
+  await expect(deniz.getText(t('chats.summary.nobody'))).toBeVisible();
   await capturePhone(deniz, 'chats-nobody-nearby');
   await deniz.screen.hover();
   await deniz.screen.page().mouse.wheel(0, 2000);

@@ -48,34 +48,37 @@ export function InviteSheet(): ReactElement {
   }
 
   return (
-    <Sheet hideTitle visible={prompt !== null} title={title} onClose={dismissPrompt}>
+    <Sheet
+      hideTitle
+      visible={prompt !== null}
+      title={title}
+      footer={prompt && <InviteButtons prompt={prompt} onDismiss={dismissPrompt} />}
+      onClose={dismissPrompt}
+    >
       {prompt && (
-        <>
-          <View style={styles.summary}>
-            {prompt.waitingCount > 0 && (
-              <Badge tone="neutral" text={t('nearby.incoming.waiting', { count: prompt.waitingCount })} />
-            )}
-            {prompt.phase === 'ended' ? (
-              <IconTile round icon="hourglass-outline" tone="neutral" size={avatarSize} />
-            ) : (
-              <Avatar id={prompt.invite.installId} name={prompt.invite.displayName} size={avatarSize} />
-            )}
-            <AppText centered role="heading" aria-live="polite" variant="title" style={styles.text}>
-              {title}
-            </AppText>
-            {prompt.phase !== 'ended' && <InviterId invite={prompt.invite} />}
-            <AppText centered variant="detail" color="textMuted" style={styles.text}>
-              {text}
-            </AppText>
-          </View>
-          <InviteButtons prompt={prompt} onDismiss={dismissPrompt} />
-        </>
+        <View style={styles.summary}>
+          {prompt.waitingCount > 0 && (
+            <Badge tone="neutral" text={t('nearby.incoming.waiting', { count: prompt.waitingCount })} />
+          )}
+          {prompt.phase === 'ended' ? (
+            <IconTile round icon="hourglass-outline" tone="neutral" size={avatarSize} />
+          ) : (
+            <Avatar id={prompt.invite.installId} name={prompt.invite.displayName} size={avatarSize} />
+          )}
+          <AppText centered role="heading" aria-live="polite" variant="title" style={styles.text}>
+            {title}
+          </AppText>
+          {prompt.phase !== 'ended' && <InviterId invite={prompt.invite} />}
+          <AppText centered variant="detail" color="textMuted" style={styles.text}>
+            {text}
+          </AppText>
+        </View>
       )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  summary: { alignItems: 'center', gap: theme.spacing.md, marginBottom: theme.spacing.lg },
+  summary: { alignItems: 'center', gap: theme.spacing.md },
   text: { width: '100%', maxWidth: 320 },
 }));

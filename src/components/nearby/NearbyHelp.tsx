@@ -29,9 +29,16 @@ export function NearbyHelp({ isExpanded = false }: { isExpanded?: boolean }): Re
       ) : (
         <Button small variant="text" title={title} style={styles.link} onPress={() => setIsSheetOpen(true)} />
       )}
-      <Sheet edgeToEdge visible={isSheetOpen} title={title} onClose={closeSheet}>
-        <HelpTips />
-        <Button variant="tinted" title={t('common.done')} style={styles.doneButton} onPress={closeSheet} />
+      <Sheet
+        edgeToEdge
+        visible={isSheetOpen}
+        title={title}
+        footer={<Button variant="tinted" title={t('common.done')} onPress={closeSheet} />}
+        onClose={closeSheet}
+      >
+        <View style={styles.sheetTips}>
+          <HelpTips />
+        </View>
       </Sheet>
     </View>
   );
@@ -61,5 +68,5 @@ function HelpTips(): ReactElement {
 const styles = StyleSheet.create((theme) => ({
   link: { marginTop: theme.spacing.sm },
   card: { paddingVertical: theme.spacing.xs },
-  doneButton: { marginTop: theme.spacing.lg, marginHorizontal: theme.spacing.lg },
+  sheetTips: { paddingHorizontal: theme.spacing.xs },
 }));

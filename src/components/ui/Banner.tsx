@@ -14,6 +14,7 @@ import { Icon } from './Icon';
 
 interface BannerProps {
   tone: Tone;
+  /** Large text takes its width. */
   icon: IconName;
   /** The bold start of the text. */
   title?: string;
@@ -45,7 +46,7 @@ export function Banner({ tone, icon, title, text, action, onPress, style }: Bann
   );
   const content = (
     <>
-      <Icon name={icon} size={20} color={color} />
+      {!isLargeText && <Icon name={icon} size={20} color={color} />}
       <View style={styles.body}>
         <AppText variant="detail" color={color}>
           {title !== undefined && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useIsLargeText } from '@/hooks/useFontScale';
 import type { IconName } from '@/theme/icon-name';
 
 import { AppText } from './AppText';
@@ -41,16 +42,35 @@ export function ConfirmationSheet({
   children,
 }: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   function handleClose(): void {
     if (!loading) onClose();
   }
 
+  const buttons = (
+    <>
+      <Button
+        title={confirmTitle}
+        variant={destructive ? 'destructive' : 'primary'}
+        haptic={destructive ? 'medium' : undefined}
+        loading={loading}
+        onPress={onConfirm}
+      />
+      <Button
+        title={cancelTitle ?? t('common.cancel')}
+        variant="tinted"
+        disabled={loading}
+        onPress={onClose}
+      />
+    </>
+  );
+
   return (
-    <Sheet hideTitle visible={visible} title={title} onClose={handleClose}>
+    <Sheet hideTitle visible={visible} title={title} footer={buttons} onClose={handleClose}>
       <View style={styles.content}>
         <View style={styles.summary}>
-          <IconTile round icon={icon} size={60} tone={destructive ? 'error' : 'primary'} />
+          {!isLargeText && <IconTile round icon={icon} size={60} tone={destructive ? 'error' : 'primary'} />}
           <AppText centered role="heading" variant="title" style={styles.text}>
             {title}
           </AppText>
@@ -60,21 +80,6 @@ export function ConfirmationSheet({
         </View>
         {children}
       </View>
-      <View style={styles.buttons}>
-        <Button
-          title={confirmTitle}
-          variant={destructive ? 'destructive' : 'primary'}
-          haptic={destructive ? 'medium' : undefined}
-          loading={loading}
-          onPress={onConfirm}
-        />
-        <Button
-          title={cancelTitle ?? t('common.cancel')}
-          variant="tinted"
-          disabled={loading}
-          onPress={onClose}
-        />
-      </View>
     </Sheet>
   );
 }
@@ -83,5 +88,4 @@ const styles = StyleSheet.create((theme) => ({
   content: { gap: theme.spacing.lg },
   summary: { alignItems: 'center', gap: theme.spacing.md },
   text: { alignSelf: 'stretch' },
-  buttons: { gap: theme.spacing.sm, marginTop: theme.spacing.xl },
 }));

@@ -21,14 +21,14 @@ interface EmptyStateProps {
 export function EmptyState({ icon, tone, title, text, children }: EmptyStateProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
-      <Emblem icon={icon} tone={tone} size={isLargeText ? 132 : 200} />
+    <View style={[styles.container, isLargeText && styles.compactContainer]}>
+      <Emblem icon={icon} tone={tone} size={isLargeText ? 112 : 200} />
       <View style={styles.texts}>
         <AppText centered role="heading" variant="title">
           {title}
         </AppText>
         {text !== undefined && (
-          <AppText centered color="textMuted">
+          <AppText centered variant={isLargeText ? 'detail' : 'body'} color="textMuted">
             {text}
           </AppText>
         )}
@@ -47,5 +47,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingTop: theme.spacing.xxxl,
     paddingBottom: theme.spacing.lg,
   },
+  compactContainer: { gap: theme.spacing.lg, paddingTop: theme.spacing.sm },
   texts: { width: '100%', maxWidth: 326, gap: theme.spacing.md },
 }));

@@ -10,6 +10,6 @@ export function ScrollEdge({ isVisible }: { isVisible: boolean }): ReactElement 
 const styles = StyleSheet.create((theme) => ({
   line: (isVisible: boolean) => ({
     height: 1,
-    backgroundColor: isVisible ? theme.colors.border : theme.colors.background,
+    backgroundColor: isVisible ? theme.colors.border : 'transparent',
   }),
 }));

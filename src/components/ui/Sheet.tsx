@@ -14,6 +14,8 @@ interface SheetProps {
   hideTitle?: boolean;
   /** Removes the side padding, for rows that have their own. */
   edgeToEdge?: boolean;
+  /** The buttons, which stay in view when large text makes `children` scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -23,18 +25,27 @@ export function Sheet({
   title,
   hideTitle,
   edgeToEdge,
+  footer,
   children,
 }: SheetProps): ReactElement {
+  const hasFooter = Boolean(footer);
   return (
     <Overlay visible={visible} onClose={onClose}>
       {(progress) => (
-        <SheetPanel label={title} progress={progress} onClose={onClose}>
+        <SheetPanel
+          label={title}
+          progress={progress}
+          footer={hasFooter && <View style={styles.footer}>{footer}</View>}
+          onClose={onClose}
+        >
           {!hideTitle && (
             <AppText centered role="heading" variant="headline" style={styles.title}>
               {title}
             </AppText>
           )}
-          <View style={!edgeToEdge && styles.paddedContent}>{children}</View>
+          <View style={[!edgeToEdge && styles.paddedContent, hasFooter && styles.contentAboveFooter]}>
+            {children}
+          </View>
         </SheetPanel>
       )}
     </Overlay>
@@ -44,4 +55,6 @@ export function Sheet({
 const styles = StyleSheet.create((theme) => ({
   title: { marginHorizontal: theme.spacing.xl, marginBottom: theme.spacing.md },
   paddedContent: { paddingHorizontal: theme.spacing.xl },
+  contentAboveFooter: { paddingBottom: theme.spacing.sm },
+  footer: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.xl, paddingTop: theme.spacing.md },
 }));

@@ -16,6 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { MIN_TOUCH_SIZE, spacing, springs } from '@/theme/tokens';
 
+import { ScrollEdge } from './ScrollEdge';
 import { useScrollOverflow } from './useScrollOverflow';
 
 const DRAG_ACTIVATION_DISTANCE = 8;
@@ -29,6 +30,7 @@ interface SheetPanelProps {
   onClose: () => void;
   /** For content that scrolls by itself: it gets this height, or less above the keyboard. */
   listHeight?: number;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function SheetPanel({
   progress,
   onClose,
   listHeight,
+  footer,
   children,
 }: SheetPanelProps): ReactElement {
   const topInset = useSafeAreaInsets().top;
@@ -90,6 +93,8 @@ export function SheetPanel({
           ) : (
             <View style={{ height: listHeight, flexShrink: 1 }}>{children}</View>
           )}
+          <ScrollEdge isVisible={hasOverflow} />
+          {footer}
           <Animated.View style={bottomSpaceStyle} />
         </Animated.View>
       </GestureDetector>
