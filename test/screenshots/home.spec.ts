@@ -106,6 +106,7 @@ test('a message notice and the privacy settings', async ({ openScenario, t }) =>
   await deniz.app.getByRole('switch', { name: t('settings.nearby.visible') }).click();
   await deniz.app.getByRole('switch', { name: t('settings.privacy.hidePreviews') }).click();
   await goBack(deniz);
+  await expect(deniz.getText('Found the torch')).toBeHidden();
   await capturePhone(deniz, 'chats-hidden');
   await openNearby(deniz);
   await capturePhone(deniz, 'nearby-hidden');

@@ -55,5 +55,5 @@ export function MemberPicker({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  search: { marginHorizontal: theme.spacing.lg, marginBottom: theme.spacing.xs },
+  search: { marginHorizontal: theme.spacing.lg, marginBottom: theme.spacing.sm },
 }));

@@ -73,7 +73,7 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: HEADER_HEIGHT,
     paddingHorizontal: theme.spacing.md,
   },
-  title: { flex: 1, padding: theme.spacing.xs },
+  title: { flex: 1, paddingVertical: theme.spacing.xs },
   trailing: { minWidth: MIN_TOUCH_SIZE },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: theme.spacing.md },
 }));
