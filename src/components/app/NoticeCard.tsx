@@ -60,7 +60,8 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.card,
     borderWidth: 1,
     borderColor: theme.colors.border,
-    backgroundColor: theme.colors.surface,
+    // In the dark no shadow lifts it from the cards beneath.
+    backgroundColor: theme.isDark ? theme.colors.surfaceMuted : theme.colors.surface,
     boxShadow: theme.shadows.floating,
   },
   texts: { flex: 1 },

@@ -14,7 +14,11 @@ interface CardListItemProps {
 export function CardListItem({ isFirst, isLast, children }: CardListItemProps): ReactElement {
   return (
     <View style={styles.item(isFirst, isLast)}>
-      {!isFirst && <Separator inset="avatar" />}
+      {!isFirst && (
+        <View style={styles.separator}>
+          <Separator inset="avatar" />
+        </View>
+      )}
       {children}
     </View>
   );
@@ -28,4 +32,6 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomRightRadius: isLast ? theme.radius.card : 0,
     backgroundColor: theme.colors.surface,
   }),
+  // It adds no height. FlashList ignores a change of one point, which would leave a gap below a row that became first.
+  separator: { position: 'absolute', top: 0, left: 0, right: 0 },
 }));
