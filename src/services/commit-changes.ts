@@ -13,6 +13,7 @@ class ChangeSet {
   readonly contactIds = new Set<string>();
   readonly outboxRecipientIds = new Set<string>();
   readonly receivedMessageIdsByChatId = new Map<string, string>();
+  readonly clearedChatIds = new Set<string>();
   readonly deletedFilePaths = new Set<string>();
   /** The chat that this transaction last moved to the top of the chat list. */
   topChatId: string | null = null;
@@ -49,6 +50,7 @@ function emitChanges({ events, changes }: Transaction): void {
   for (const [chatId, messageId] of changes.receivedMessageIdsByChatId) {
     events.emit('messageReceived', { chatId, messageId });
   }
+  for (const chatId of changes.clearedChatIds) events.emit('chatCleared', chatId);
 }
 
 /** SQLite cannot truncate the log while a search or a backup is reading. */

@@ -34,6 +34,8 @@ export interface ServiceEvents {
   outboxChanged: (change: { recipientIds: string[]; hasReplacedItem: boolean }) => void;
   /** The newest incoming message of a chat in one commit. */
   messageReceived: (message: { chatId: string; messageId: string }) => void;
+  /** Follows Clear chat and the deletion of a group's chat. */
+  chatCleared: (chatId: string) => void;
   identityChanged: (identity: Identity) => void;
   settingsChanged: (settings: Settings) => void;
   nearbyChanged: (state: NearbyState) => void;

@@ -9,6 +9,7 @@ import { createLockStore, type LockStore } from './lock.store';
 import { createMirrorStore, type MirrorStore } from './mirror-store';
 import { createQueryClient, subscribeQueryClient } from './query-cache';
 import { createTransfersStore, type TransfersState } from './transfers.store';
+import { VoiceDrafts } from './voice-drafts.store';
 import { VoicePlayer } from './voice-player.store';
 import { VoiceRecorder } from './voice-recorder.store';
 
@@ -21,6 +22,7 @@ export interface AppRuntime {
     nearby: MirrorStore<NearbyState>;
     settings: MirrorStore<Settings>;
     transfers: MirrorStore<TransfersState>;
+    voiceDrafts: VoiceDrafts;
     voicePlayer: VoicePlayer;
     voiceRecorder: VoiceRecorder;
   };
@@ -33,13 +35,15 @@ export async function createAppRuntime(adapters: PlatformAdapters): Promise<AppR
 
   const queryClient = createQueryClient();
   const unsubscribeQueryClient = subscribeQueryClient(queryClient, events);
+  const voiceDrafts = new VoiceDrafts(adapters, services);
   const stores = {
     lock: createLockStore(adapters, services),
     nearby: createMirrorStore(connections.getState(), (setState) => events.on('nearbyChanged', setState)),
     settings: createMirrorStore(settings.getSettings(), (setState) => events.on('settingsChanged', setState)),
     transfers: createTransfersStore(events),
+    voiceDrafts,
     voicePlayer: new VoicePlayer(adapters, services),
-    voiceRecorder: new VoiceRecorder(adapters, services),
+    voiceRecorder: new VoiceRecorder(adapters, services, voiceDrafts),
   };
 
   async function dispose(): Promise<void> {

@@ -2,6 +2,7 @@ import { MAX_VOICE_DURATION_MS } from '@/protocol/limits';
 
 import { listCacheFiles } from '../../test/helpers/attachments';
 import { createConnectedPair, listMessages } from '../../test/helpers/test-network';
+import { VoiceDrafts } from './voice-drafts.store';
 import { VoiceRecorder } from './voice-recorder.store';
 
 const grantPermission = async () => true;
@@ -9,7 +10,9 @@ const grantPermission = async () => true;
 async function createRecorder() {
   const { sender: phone, chatId } = await createConnectedPair();
   await phone.device.permissions.requestMicrophonePermission();
-  return { phone, device: phone.device, chatId, recorder: new VoiceRecorder(phone.device, phone) };
+  const { device } = phone;
+  const voiceDrafts = new VoiceDrafts(device, phone);
+  return { phone, device, chatId, voiceDrafts, recorder: new VoiceRecorder(device, phone, voiceDrafts) };
 }
 
 async function createRunningRecorder(durationMs = 3000) {
@@ -102,47 +105,28 @@ test('returns to idle when the recorder cannot start', async () => {
 });
 
 test('keeps the recording when the app moves to the background', async () => {
-  const { device, recorder } = await createRunningRecorder();
+  const { device, voiceDrafts } = await createRunningRecorder();
 
   device.appState.setStatus('background');
   await jest.advanceTimersByTimeAsync(0);
 
   expect(device.audio.isMicrophoneInUse).toBe(false);
-  expect(recorder.store.getState().drafts).toMatchObject([{ reason: 'interrupted', durationMs: 3000 }]);
+  expect(voiceDrafts.store.getState().drafts).toMatchObject([{ reason: 'interrupted', durationMs: 3000 }]);
 });
 
 test('keeps the recording at the time limit', async () => {
-  const { device, recorder } = await createRunningRecorder(MAX_VOICE_DURATION_MS + 5000);
+  const { device, voiceDrafts } = await createRunningRecorder(MAX_VOICE_DURATION_MS + 5000);
 
   expect(device.audio.isMicrophoneInUse).toBe(false);
-  expect(recorder.store.getState().drafts).toMatchObject([
+  expect(voiceDrafts.store.getState().drafts).toMatchObject([
     { reason: 'timeLimit', durationMs: MAX_VOICE_DURATION_MS },
   ]);
 });
 
 test('keeps a recording that cannot be sent', async () => {
-  const { phone, recorder } = await createRunningRecorder();
+  const { phone, recorder, voiceDrafts } = await createRunningRecorder();
   jest.spyOn(phone.device.fileSystem, 'copyFile').mockRejectedValue(new Error('ENOSPC'));
 
   await expect(recorder.sendRecording()).rejects.toThrow('ENOSPC');
-  expect(recorder.store.getState().drafts).toMatchObject([{ uri: listCacheFiles(phone)[0] }]);
-});
-
-test('sends a draft once when Send is pressed twice', async () => {
-  const { phone, chatId, recorder } = await createRunningRecorder();
-  await recorder.stopRecording();
-  const [draft] = recorder.store.getState().drafts;
-
-  await Promise.all([recorder.sendDraft(draft), recorder.sendDraft(draft)]);
-
-  expect(listMessages(phone, chatId)).toHaveLength(1);
-});
-
-test('deletes the drafts when it is disposed', async () => {
-  const { phone, recorder } = await createRunningRecorder();
-  await recorder.stopRecording();
-
-  recorder.dispose();
-
-  expect(listCacheFiles(phone)).toEqual([]);
+  expect(voiceDrafts.store.getState().drafts).toMatchObject([{ durationMs: 3000 }]);
 });

@@ -2,9 +2,11 @@ import { createStore } from 'zustand';
 
 import type { AudioRecording, PlatformAdapters } from '@/platform/interfaces';
 import { MAX_VOICE_DURATION_MS, MAX_VOICE_LEVEL_COUNT } from '@/protocol/limits';
-import type { VoiceRecording } from '@/services/attachments/attachment-service';
+import type { VoiceDraft } from '@/services/attachments/voice-draft-files';
 import type { Services } from '@/services/create-services';
 import { convertDecibelsToLevel, resampleLevels } from '@/utils/voice-levels';
+
+import type { VoiceDrafts } from './voice-drafts.store';
 
 /** A shorter recording is accidental, and on Android it can be an invalid file. */
 const MIN_DURATION_MS = 1000;
@@ -14,18 +16,11 @@ const KEEP_AWAKE_TAG = 'voice:recording';
 /** A `held` recording ends when the button is released; a `locked` one continues. */
 export type RecordingMode = 'held' | 'locked';
 
-/** A recording that waits to be sent or discarded. */
-export interface VoiceDraft extends VoiceRecording {
-  chatId: string;
-  reason: 'stopped' | 'interrupted' | 'timeLimit';
-}
-
 interface VoiceRecorderState {
   /** Null when nothing is being recorded. */
   mode: RecordingMode | null;
   durationMs: number;
   recentLevels: number[];
-  drafts: VoiceDraft[];
 }
 
 interface Session {
@@ -36,13 +31,12 @@ interface Session {
   pollTimer?: ReturnType<typeof setInterval>;
 }
 
-/** Owns the microphone. Drafts are held here, so that they outlive the chat screen and the lock. */
+/** Owns the microphone. A recording that is neither sent nor discarded goes to `drafts`. */
 export class VoiceRecorder {
   readonly store = createStore<VoiceRecorderState>(() => ({
     mode: null,
     durationMs: 0,
     recentLevels: [],
-    drafts: [],
   }));
   private session: Session | null = null;
   private lastMicrophoneTask: Promise<unknown> = Promise.resolve();
@@ -51,6 +45,7 @@ export class VoiceRecorder {
   constructor(
     private readonly adapters: Pick<PlatformAdapters, 'appState' | 'audio' | 'system'>,
     private readonly services: Pick<Services, 'attachments'>,
+    private readonly drafts: VoiceDrafts,
   ) {
     // expo-audio would pause in the background and resume by itself, and no timer runs in between.
     this.unsubscribeFromAppState = adapters.appState.subscribe((status) => {
@@ -79,43 +74,37 @@ export class VoiceRecorder {
     if (this.session) this.store.setState({ mode: 'locked' });
   }
 
-  /** Resolves to false when the recording is too short to send. */
+  /** Resolves to false when the recording is too short to send. After a failure it is kept as a draft. */
   async sendRecording(replyToId?: string): Promise<boolean> {
-    const draft = await this.endSession();
-    if (draft) await this.sendOrKeep(draft, replyToId);
-    return draft !== null;
+    const recording = await this.endSession();
+    if (!recording) return false;
+    try {
+      await this.services.attachments.sendVoice(recording.chatId, recording, replyToId);
+      return true;
+    } catch (error) {
+      await this.drafts.keepRecording(recording);
+      throw error;
+    }
   }
 
   async discardRecording(): Promise<void> {
-    const draft = await this.endSession();
-    if (draft) this.discardDraft(draft);
+    const recording = await this.endSession();
+    if (recording) this.services.attachments.deleteTemporaryFiles([recording]);
   }
 
   /** Keeps the recording as a draft. */
   async stopRecording(reason: VoiceDraft['reason'] = 'stopped'): Promise<void> {
-    const draft = await this.endSession();
-    if (draft) this.addDraft({ ...draft, reason });
+    const recording = await this.endSession();
+    if (recording) await this.drafts.keepRecording({ ...recording, reason });
   }
 
   interruptRecording(): void {
     this.stopRecording('interrupted').catch(this.adapters.system.logError);
   }
 
-  async sendDraft(draft: VoiceDraft, replyToId?: string): Promise<void> {
-    if (!this.store.getState().drafts.includes(draft)) return;
-    this.removeDraft(draft);
-    await this.sendOrKeep(draft, replyToId);
-  }
-
-  discardDraft(draft: VoiceDraft): void {
-    this.removeDraft(draft);
-    this.services.attachments.deleteTemporaryFiles([draft]);
-  }
-
   dispose(): void {
     this.unsubscribeFromAppState();
     this.discardRecording().catch(this.adapters.system.logError);
-    for (const draft of this.store.getState().drafts) this.discardDraft(draft);
   }
 
   /** Runs starts and stops in order, so that a quick second press never opens a second recorder. */
@@ -170,22 +159,5 @@ export class VoiceRecorder {
       levels: resampleLevels(levels, MAX_VOICE_LEVEL_COUNT),
       reason: 'stopped',
     };
-  }
-
-  private async sendOrKeep(draft: VoiceDraft, replyToId?: string): Promise<void> {
-    try {
-      await this.services.attachments.sendVoice(draft.chatId, draft, replyToId);
-    } catch (error) {
-      this.addDraft(draft);
-      throw error;
-    }
-  }
-
-  private addDraft(draft: VoiceDraft): void {
-    this.store.setState(({ drafts }) => ({ drafts: [...drafts, draft] }));
-  }
-
-  private removeDraft(draft: VoiceDraft): void {
-    this.store.setState(({ drafts }) => ({ drafts: drafts.filter((candidate) => candidate !== draft) }));
   }
 }

@@ -5,6 +5,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createRecording, listCacheFiles } from '../helpers/attachments';
 import { renderOpenChat } from '../helpers/chat-steps';
+import { renderChatWithMessage, selectMenuItem } from '../helpers/menu-steps';
 import type { RenderedApp } from '../helpers/render-app';
 import { listMessages } from '../helpers/test-network';
 
@@ -112,6 +113,29 @@ describe('recording', () => {
     expect(listMessages(app, chatId)).toMatchObject([{ kind: 'voice' }]);
   });
 
+  test('can be sent after the app is killed in the background', async () => {
+    const { app, chatId } = await renderOpenChat();
+    await recordWithScreenReader(app);
+    await app.setInBackground(true);
+
+    await app.restart();
+    await app.setInBackground(false);
+    await app.openScreen('Chat', { chatId });
+    await app.press('Send voice message');
+
+    expect(listMessages(app, chatId)).toMatchObject([{ kind: 'voice' }]);
+  });
+
+  test('is kept through an edit, which needs the text input', async () => {
+    const { app } = await renderChatWithMessage('app');
+    await recordWithScreenReader(app);
+
+    await selectMenuItem(app, /Bring the torch/, 'Edit');
+    await app.press('Save');
+
+    expect(await app.findByText('Recording interrupted.')).toBeOnTheScreen();
+  });
+
   test('stops when another screen covers the chat', async () => {
     const { app } = await renderOpenChat();
     await recordWithScreenReader(app);
@@ -140,7 +164,7 @@ describe('recording', () => {
 
     await app.press('Discard recording');
 
-    expect(listCacheFiles(app)).toEqual([]);
+    expect(app.device.fileSystem.listFileUris()).toEqual([]);
   });
 
   test('leads to the settings when the microphone permission is denied', async () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -14,14 +14,17 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
 import { useNotices } from '@/hooks/useNotices';
-import type { HoldResult } from '@/hooks/useVoiceRecording';
 import type { RecordingMode } from '@/stores/voice-recorder.store';
 import { MIN_TOUCH_SIZE, springs } from '@/theme/tokens';
+
+import type { HoldResult } from './useVoiceRecording';
 
 export const CANCEL_DISTANCE = 110;
 const LOCK_DISTANCE = 70;
 /** A shorter touch is a tap, which does not open the microphone. */
 const HOLD_DELAY_MS = 150;
+/** This button replaces Send, so it receives the second half of a double tap on it. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface RecordButtonProps {
   isHeld: boolean;
@@ -37,6 +40,12 @@ export function RecordButton({ isHeld, offsetX, onStart, onHoldEnd }: RecordButt
   const offsetY = useSharedValue(0);
   const scale = useSharedValue(1);
   const isTap = useSharedValue(true);
+  const [isHintEnabled, setIsHintEnabled] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsHintEnabled(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   function showHoldHint(): void {
     showNotice({ tone: 'neutral', icon: 'mic', title: t('voice.holdHint') });
@@ -65,7 +74,7 @@ export function RecordButton({ isHeld, offsetX, onStart, onHoldEnd }: RecordButt
     .onEnd((_event, isReleased) => scheduleOnRN(onHoldEnd, isReleased ? 'send' : 'interrupt'))
     .onFinalize(() => {
       scale.set(withSpring(1, springs.press));
-      if (isTap.get()) scheduleOnRN(showHoldHint);
+      if (isTap.get() && isHintEnabled) scheduleOnRN(showHoldHint);
     });
 
   const dragStyle = useAnimatedStyle(() => ({

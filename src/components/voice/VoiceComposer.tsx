@@ -7,16 +7,17 @@ import { StyleSheet } from 'react-native-unistyles';
 import { PermissionSheet } from '@/components/attachments/PermissionSheet';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
-import { useVoiceRecording } from '@/hooks/useVoiceRecording';
 
 import { HeldRecordingField } from './HeldRecordingField';
 import { LockedRecordingField } from './LockedRecordingField';
 import { RecordButton } from './RecordButton';
+import { useVoiceRecording } from './useVoiceRecording';
 import { VoiceDraftField } from './VoiceDraftField';
 
 interface VoiceComposerProps {
   chatId: string;
   replyToId?: string;
+  isEditing: boolean;
   /** Null shows the microphone instead. */
   sendButton: ReactNode | null;
   /** The attach button and the text input. They stay mounted, so the keyboard does not move during a hold. */
@@ -24,7 +25,13 @@ interface VoiceComposerProps {
 }
 
 /** The composer's input row, which a recording covers until it is sent or discarded. */
-export function VoiceComposer({ chatId, replyToId, sendButton, children }: VoiceComposerProps): ReactElement {
+export function VoiceComposer({
+  chatId,
+  replyToId,
+  isEditing,
+  sendButton,
+  children,
+}: VoiceComposerProps): ReactElement {
   const { t } = useTranslation();
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   const offsetX = useSharedValue(0);
@@ -32,6 +39,7 @@ export function VoiceComposer({ chatId, replyToId, sendButton, children }: Voice
     useVoiceRecording({
       chatId,
       replyToId,
+      isEditing,
       onPermissionDenied: () => setIsPermissionDenied(true),
     });
   const isHeld = mode === 'held';

@@ -7,11 +7,11 @@ import { TransferFooter } from '@/components/attachments/TransferFooter';
 import { AppText } from '@/components/ui/AppText';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useVoicePlayback } from '@/hooks/useVoicePlayback';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 import { PlayButton } from './PlayButton';
 import { SpeedButton } from './SpeedButton';
+import { useVoicePlayback } from './useVoicePlayback';
 import { VoiceScrubber } from './VoiceScrubber';
 
 export function VoiceContent({
@@ -45,7 +45,6 @@ export function VoiceContent({
           onLongPress={onLongPress}
         />
         <VoiceScrubber
-          key={message.id}
           levels={levels}
           positionMs={positionMs}
           durationMs={durationMs}

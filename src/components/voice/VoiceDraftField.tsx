@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useVoicePlayback } from '@/hooks/useVoicePlayback';
-import type { VoiceDraft } from '@/stores/voice-recorder.store';
+import type { VoiceDraft } from '@/services/attachments/voice-draft-files';
 
 import { ComposerField, MAX_FIELD_FONT_SCALE } from './ComposerField';
 import { PlayButton } from './PlayButton';
+import { useVoicePlayback } from './useVoicePlayback';
 import { VoiceScrubber } from './VoiceScrubber';
 
 export function VoiceDraftField({ draft: { uri, levels, durationMs } }: { draft: VoiceDraft }): ReactElement {

@@ -107,6 +107,7 @@ export function clearChatMessages(transaction: Transaction, chatId: string): voi
   cancelDeliveries(transaction, chatId, listUndeliveredChatReceipts(database, chatId));
   for (const localPath of listChatAttachmentPaths(database, chatId)) changes.deletedFilePaths.add(localPath);
   deleteChatMessages(database, chatId);
+  changes.clearedChatIds.add(chatId);
   changes.hasErasedContent = true;
   changes.chatIds.add(chatId);
 }

@@ -1,9 +1,8 @@
 import { useStore } from 'zustand';
 
+import { useNotices } from '@/hooks/useNotices';
+import { useStores } from '@/hooks/useServices';
 import type { VoiceTrack } from '@/stores/voice-player.store';
-
-import { useNotices } from './useNotices';
-import { useStores } from './useServices';
 
 interface VoicePlayback {
   isPlaying: boolean;

@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import type { RecordingMode, VoiceDraft } from '@/stores/voice-recorder.store';
-
-import { useAdapters } from './useAdapters';
-import { useNotices } from './useNotices';
-import { useStores } from './useServices';
-import { useSystemActivity } from './useSystemActivity';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useNotices } from '@/hooks/useNotices';
+import { useStores } from '@/hooks/useServices';
+import { useSystemActivity } from '@/hooks/useSystemActivity';
+import type { VoiceDraft } from '@/services/attachments/voice-draft-files';
+import type { RecordingMode } from '@/stores/voice-recorder.store';
 
 /** How a hold of the record button ends. `interrupt` means that the system cancelled the touch. */
 export type HoldResult = 'send' | 'discard' | 'lock' | 'interrupt';
@@ -15,12 +15,14 @@ export type HoldResult = 'send' | 'discard' | 'lock' | 'interrupt';
 interface VoiceRecordingOptions {
   chatId: string;
   replyToId?: string;
+  /** Interrupts a recording and hides the draft, because an edit needs the text input. */
+  isEditing: boolean;
   onPermissionDenied: () => void;
 }
 
 interface VoiceRecordingControls {
   mode: RecordingMode | null;
-  /** Undefined while recording. */
+  /** Undefined while recording or editing. */
   draft: VoiceDraft | undefined;
   startRecording: (mode: RecordingMode) => void;
   endHold: (result: HoldResult) => void;
@@ -33,20 +35,21 @@ interface VoiceRecordingControls {
 export function useVoiceRecording({
   chatId,
   replyToId,
+  isEditing,
   onPermissionDenied,
 }: VoiceRecordingOptions): VoiceRecordingControls {
   const { t } = useTranslation();
   const { permissions, system } = useAdapters();
-  const { voicePlayer, voiceRecorder } = useStores();
+  const { voiceDrafts, voicePlayer, voiceRecorder } = useStores();
   const { showError, showNotice } = useNotices();
   const runSystemActivity = useSystemActivity();
   const mode = useStore(voiceRecorder.store, (state) => state.mode);
-  const draft = useStore(voiceRecorder.store, (state) =>
-    state.mode ? undefined : state.drafts.find((candidate) => candidate.chatId === chatId),
+  const draft = useStore(voiceDrafts.store, ({ drafts }) =>
+    mode || isEditing ? undefined : drafts.find((candidate) => candidate.chatId === chatId),
   );
 
-  // The composer unmounts when the chat becomes read-only.
-  useEffect(() => () => voiceRecorder.interruptRecording(), [voiceRecorder, chatId]);
+  // The cleanup also runs on unmount, when the chat becomes read-only.
+  useEffect(() => () => voiceRecorder.interruptRecording(), [voiceRecorder, chatId, isEditing]);
 
   async function requestPermission(): Promise<boolean> {
     const isGranted = await runSystemActivity(() => permissions.requestMicrophonePermission());
@@ -67,7 +70,7 @@ export function useVoiceRecording({
   function sendRecording(): void {
     voicePlayer.stop();
     if (draft) {
-      voiceRecorder.sendDraft(draft, replyToId).catch(showError);
+      voiceDrafts.sendDraft(draft, replyToId).catch(showError);
       return;
     }
     voiceRecorder.sendRecording(replyToId).then((isSent) => {
@@ -77,7 +80,7 @@ export function useVoiceRecording({
 
   function discardRecording(): void {
     voicePlayer.stop();
-    if (draft) voiceRecorder.discardDraft(draft);
+    if (draft) voiceDrafts.discardDraft(draft);
     else voiceRecorder.discardRecording().catch(showError);
     showNotice({ tone: 'neutral', icon: 'trash', title: t('voice.discarded') });
   }
