@@ -4,7 +4,10 @@ import type { Message } from '@/types/message';
 import { useServices } from './useServices';
 import { useStoredData } from './useStoredData';
 
-export function useMessage(chatId: string, messageId: string): Message | null {
+/** Returns null when `messageId` is null or the message is not on this device. */
+export function useMessage(chatId: string, messageId: string | null): Message | null {
   const { history } = useServices();
-  return useStoredData(queryKeys.message(chatId, messageId), () => history.getMessage(messageId));
+  return useStoredData(queryKeys.message(chatId, messageId ?? ''), () =>
+    messageId === null ? null : history.getMessage(messageId),
+  );
 }

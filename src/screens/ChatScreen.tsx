@@ -5,14 +5,14 @@ import { ChatFooter } from '@/components/chat/ChatFooter';
 import { ChatHeader } from '@/components/chat/ChatHeader';
 import { MessageList, type MessageListCommands } from '@/components/chat/MessageList';
 import { PinnedBar } from '@/components/chat/PinnedBar';
+import { useReportOpenChat } from '@/components/chat/useReportOpenChat';
+import type { ComposerCommands } from '@/components/composer/useComposer';
 import type { MenuTarget } from '@/components/message-actions/menu-target';
 import { MessageMenu } from '@/components/message-actions/MessageMenu';
 import { AvailabilityBanner } from '@/components/nearby/AvailabilityBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useChat } from '@/hooks/useChat';
-import type { ComposerCommands } from '@/hooks/useComposer';
-import { useReportOpenChat } from '@/hooks/useReportOpenChat';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Message } from '@/types/message';
 
@@ -60,6 +60,4 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  availabilityBanner: { marginVertical: theme.spacing.sm, marginHorizontal: theme.spacing.md },
-}));
+const styles = StyleSheet.create({ availabilityBanner: { borderRadius: 0 } });

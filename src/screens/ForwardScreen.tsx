@@ -1,26 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { ForwardPicker } from '@/components/forward/ForwardPicker';
 import { useWritableChats } from '@/components/forward/useWritableChats';
 import { DeletedMessageScreen } from '@/components/message-actions/DeletedMessageScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { PickerScreen } from '@/components/ui/PickerScreen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { useKeyboardOffset } from '@/hooks/useKeyboardOffset';
 import { useMessage } from '@/hooks/useMessage';
 import type { ScreenProps } from '@/navigation/routes';
-
-const FILL_STYLE = { flex: 1 };
 
 export function ForwardScreen({ navigation, route }: ScreenProps<'Forward'>): ReactElement {
   const { t } = useTranslation();
   const message = useMessage(route.params.chatId, route.params.messageId);
   const chats = useWritableChats();
-  const keyboardOffset = useKeyboardOffset();
   const header = <ScreenHeader leading="close" title={t('actions.forward.title')} />;
 
   if (!message || message.deleted) return <DeletedMessageScreen header={header} />;
@@ -38,11 +33,9 @@ export function ForwardScreen({ navigation, route }: ScreenProps<'Forward'>): Re
     );
   }
   return (
-    <Screen>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-keyboardOffset} style={FILL_STYLE}>
-        {header}
-        <ForwardPicker message={message} chats={chats} />
-      </KeyboardAvoidingView>
-    </Screen>
+    <PickerScreen>
+      {header}
+      <ForwardPicker message={message} chats={chats} />
+    </PickerScreen>
   );
 }

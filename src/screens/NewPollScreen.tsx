@@ -36,7 +36,7 @@ export function NewPollScreen({ navigation, route }: ScreenProps<'NewPoll'>): Re
   const hasVisibleError = Object.keys(form.formState.errors).length > 0;
   const sendPoll = useAction(
     (poll: PollFormOutput) => messages.sendPoll(chatId, poll, replyToId),
-    () => navigation.popTo('Chat', { chatId }),
+    () => navigation.popTo('Chat', { chatId }, { merge: true }),
   );
 
   return (

@@ -9,12 +9,12 @@ import { MediaScreen } from '@/components/attachments/MediaScreen';
 import { PhotoPager } from '@/components/attachments/PhotoPager';
 import { PhotoThumbnails } from '@/components/attachments/PhotoThumbnails';
 import { PreparingOverlay } from '@/components/attachments/PreparingOverlay';
+import { usePhotoSelection } from '@/components/attachments/usePhotoSelection';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAction } from '@/hooks/useAction';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useChat } from '@/hooks/useChat';
-import { usePhotoSelection } from '@/hooks/usePhotoSelection';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
 import type { ImageFile } from '@/platform/interfaces';
@@ -36,7 +36,7 @@ export function PhotoPreviewScreen({ navigation, route }: ScreenProps<'PhotoPrev
 
   const sendPhotos = useAction(
     () => attachments.sendPhotos(chatId, photos, { caption, replyToId }),
-    () => navigation.popTo('Chat', { chatId }),
+    () => navigation.popTo('Chat', { chatId }, { merge: true }),
   );
 
   function selectPhoto(index: number): void {

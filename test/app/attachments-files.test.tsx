@@ -59,6 +59,14 @@ test('pauses a transfer out of range and completes it back in range', async () =
   expect(await app.findByRole('button', { name: /^Open map.pdf/ })).toBeOnTheScreen();
 });
 
+test('says that storage is full when even the failure cannot be stored', async () => {
+  const { app } = await renderIncomingTransfer();
+
+  app.device.disk.isFull = true;
+
+  expect(await app.findByText(/^Storage full\./)).toBeOnTheScreen();
+});
+
 test('marks a file that is no longer stored', async () => {
   const { network, app, peer, chatId } = await renderAppWithPeer();
   const messageId = await sendTestFile(peer, chatId);

@@ -1,8 +1,8 @@
-import { fireEvent } from '@testing-library/react-native';
-
 import { MAX_MESSAGE_TEXT_LENGTH } from '@/protocol/limits';
 
+import { createPickedPhoto } from '../helpers/attachments';
 import { findBubble, renderOpenChat, runBubbleAction, sendText, swipeMessage } from '../helpers/chat-steps';
+import { renderChatWithMessage, selectMenuItem } from '../helpers/menu-steps';
 
 async function renderChatWithQuestion() {
   const setup = await renderOpenChat();
@@ -90,13 +90,32 @@ test('the draft returns after an edit', async () => {
   await sendText(app, 'Row E');
   await app.enterText('Message', 'By the lake');
 
-  fireEvent(await findBubble(app, /Row E/), 'longPress');
-  await app.press('Edit');
+  await selectMenuItem(app, /Row E/, 'Edit');
   await app.enterText('Message', 'Row F');
   await app.press('Save');
 
   expect(await findBubble(app, /^You, Row F, edited,/)).toBeOnTheScreen();
   expect(app.getByLabelText('Message')).toHaveDisplayValue('By the lake');
+});
+
+test('leaving the chat asks before it discards an unsaved edit', async () => {
+  const { app } = await renderChatWithMessage('app');
+  await selectMenuItem(app, /Bring the torch/, 'Edit');
+  await app.enterText('Message', 'Bring two torches');
+
+  await app.press('Back');
+  await app.press('Keep editing');
+
+  expect(await app.findByLabelText('Message')).toHaveDisplayValue('Bring two torches');
+});
+
+test('a reply to a photo shows its thumbnail', async () => {
+  const { app, chatId } = await renderOpenChat();
+  await app.attachments.sendPhotos(chatId, [createPickedPhoto(app, { width: 400, height: 300 })]);
+
+  await runBubbleAction(app, /^You, Photo/, 'reply');
+
+  expect(app.getByTestId('message-thumbnail')).toBeOnTheScreen();
 });
 
 test('the reply ends when its message is deleted', async () => {

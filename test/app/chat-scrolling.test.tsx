@@ -1,5 +1,6 @@
 import type { SimulatedPhone } from '../../dev/network/device-network';
 import { insertLargeHistory } from '../../dev/scenarios/large-history';
+import { attachPhotos } from '../helpers/attachment-steps';
 import {
   getMessageList,
   listVisibleTexts,
@@ -123,6 +124,47 @@ describe('new messages', () => {
     }
 
     expect([...loadedTexts]).toEqual(Array.from({ length: 2_000 }, (_, index) => `new #${index + 1}`));
+  });
+});
+
+describe('after sending from Photo preview', () => {
+  async function sendCaptionedPhoto(app: RenderedApp) {
+    await app.enterText('Add a caption', 'The view');
+    await app.press('Send photo');
+    await waitForScroll();
+  }
+
+  test('the list returns from an older message to the photo', async () => {
+    const { app } = await renderOpenChat(200);
+    await scrollMessagesBy(app, -30 * ROW_HEIGHT);
+    await attachPhotos(app, [{ width: 400, height: 300 }]);
+
+    await sendCaptionedPhoto(app);
+
+    expect(listVisibleTexts(app).at(-1)).toBe('The view');
+  });
+
+  test('the list passes the messages that arrived meanwhile', async () => {
+    const { network, app, peer, chatId } = await renderOpenChat(30);
+    await attachPhotos(app, [{ width: 400, height: 300 }]);
+    sendNumberedTexts(peer, chatId, 20);
+    await network.settleTraffic();
+
+    await sendCaptionedPhoto(app);
+
+    expect(listVisibleTexts(app).at(-1)).toBe('The view');
+  });
+
+  test('a chat that opened at a search result passes its unread messages', async () => {
+    const { network, app, peer, chatId } = await renderAppWithPeer();
+    const [anchorMessageId] = sendNumberedTexts(peer, chatId, 40);
+    await network.settleTraffic();
+    await app.openScreen('Chat', { chatId, anchorMessageId });
+    await attachPhotos(app, [{ width: 400, height: 300 }]);
+
+    await sendCaptionedPhoto(app);
+
+    expect(listVisibleTexts(app).at(-1)).toBe('The view');
   });
 });
 

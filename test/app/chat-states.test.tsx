@@ -179,6 +179,17 @@ describe('group chat', () => {
     expect(app.getByText(/^1 message queued\. Waiting for Mert to/)).toBeOnTheScreen();
   });
 
+  test('a failed message offers no Retry once its recipients are removed', async () => {
+    const { network, app, firstMember, secondMember, chatId } = await renderGroupChat();
+    await network.setInRange(app, false);
+    await sendText(app, 'hi');
+
+    for (const { installId } of [firstMember, secondMember]) app.groups.removeMember(chatId, installId);
+
+    expect(await app.findByText('Not sent')).toBeOnTheScreen();
+    expect(app.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   test('a sender who shares a name has a suffix', async () => {
     const { app, secondMember, chatId } = await renderGroupChat('Elif');
 

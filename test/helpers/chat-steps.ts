@@ -3,7 +3,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { MessageRowData } from '@/utils/message-rows';
+import type { MessageRowData } from '@/components/chat/message-rows';
 
 import { insertLargeHistory } from '../../dev/scenarios/large-history';
 import { renderAppWithPeer, type RenderedApp } from './render-app';

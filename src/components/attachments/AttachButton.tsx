@@ -8,13 +8,13 @@ import { Spinner } from '@/components/ui/Spinner';
 import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { MAX_SELECTED_PHOTOS } from '@/hooks/usePhotoSelection';
 import { useServices } from '@/hooks/useServices';
 import { useSystemActivity } from '@/hooks/useSystemActivity';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 import { AttachMenu, type AttachOption } from './AttachMenu';
 import { PermissionSheet } from './PermissionSheet';
+import { MAX_SELECTED_PHOTOS } from './usePhotoSelection';
 
 interface AttachButtonProps {
   chatId: string;

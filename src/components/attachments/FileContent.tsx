@@ -8,7 +8,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useShareAttachment } from '@/hooks/useShareAttachment';
 import type { ColorName } from '@/theme/themes';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { joinLabel } from '@/utils/join-label';
@@ -16,6 +15,7 @@ import { joinLabel } from '@/utils/join-label';
 import type { AttachmentViewProps } from './attachment-view-props';
 import { getFileIcon, getFileType } from './file-type';
 import { TransferFooter } from './TransferFooter';
+import { useShareAttachment } from './useShareAttachment';
 
 export function FileContent({
   message,

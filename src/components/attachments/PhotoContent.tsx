@@ -23,18 +23,20 @@ export function PhotoContent({
   attachment,
   transfer,
   colors,
+  hasTail,
   onLongPress,
-}: AttachmentViewProps): ReactElement {
+}: AttachmentViewProps & { hasTail: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { width, height } = getPhotoBubbleSize(attachment, useWindowDimensions().width);
-  // A URI and not a flag, because the row is recycled for other messages.
-  const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
-  const isUnreadable = transfer.isFileAvailable && unreadableUri === attachment.uri;
+  const { height } = getPhotoBubbleSize(attachment, useWindowDimensions().width);
+  const [hasLoadError, setHasLoadError] = useState(false);
+  const isUnreadable = transfer.isFileAvailable && hasLoadError;
   const isPhotoVisible = transfer.isFileAvailable && !isUnreadable;
   const status = isUnreadable
     ? ({ icon: 'alert-circle-outline', text: t('attachments.photoUnreadable') } as const)
     : transfer.status;
+  const tailStyle = message.isOwn ? styles.outgoingTail : styles.incomingTail;
+  const photoStyle = [styles.photo(colors.inset), hasTail && !message.text && tailStyle];
 
   function openViewer(): void {
     Keyboard.dismiss();
@@ -42,20 +44,20 @@ export function PhotoContent({
   }
 
   return (
-    <View style={{ width, maxWidth: '100%', minHeight: height }}>
+    <View style={{ minHeight: height }}>
       {isPhotoVisible ? (
         <AppPressable
           role="button"
           label={t('attachments.openPhoto')}
           feedback="dim"
-          style={styles.photo(colors.inset)}
+          style={photoStyle}
           onPress={openViewer}
           onLongPress={onLongPress}
         >
-          <LocalImage uri={attachment.uri} onError={() => setUnreadableUri(attachment.uri)} />
+          <LocalImage uri={attachment.uri} onError={() => setHasLoadError(true)} />
         </AppPressable>
       ) : (
-        <View style={styles.photo(colors.inset)} />
+        <View style={photoStyle} />
       )}
       <View style={styles.overlay}>
         {isPhotoVisible ? (
@@ -93,6 +95,8 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.card - FRAME_WIDTH,
     backgroundColor: theme.colors[fill],
   }),
+  outgoingTail: { borderBottomRightRadius: theme.radius.chip - FRAME_WIDTH },
+  incomingTail: { borderBottomLeftRadius: theme.radius.chip - FRAME_WIDTH },
   overlay: {
     flexGrow: 1,
     gap: theme.spacing.sm,

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppPressable } from '@/components/ui/AppPressable';
 import { Icon } from '@/components/ui/Icon';
-import { MAX_SELECTED_PHOTOS } from '@/hooks/usePhotoSelection';
 import type { ImageFile } from '@/platform/interfaces';
 
 import { LocalImage } from './LocalImage';
+import { MAX_SELECTED_PHOTOS } from './usePhotoSelection';
 
 interface PhotoThumbnailsProps {
   photos: ImageFile[];

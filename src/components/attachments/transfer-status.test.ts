@@ -3,7 +3,7 @@ import type { Attachment } from '@/types/message';
 import { getTransferStatus } from './transfer-status';
 
 const PARTIAL_ATTACHMENT = { transfer: 'sending', failure: null, transferredBytes: 10, isFileMissing: false };
-const INCOMING_OUT_OF_RANGE = { isOwn: false, isActive: false, arePeersInRange: false };
+const INCOMING_OUT_OF_RANGE = { isOwn: false, isActive: false, arePeersInRange: false, hasFreeSpace: true };
 
 test.each([
   ['paused', {}, {}],
@@ -15,6 +15,7 @@ test.each([
   ['done', { transfer: 'done' }, { isActive: true }],
   ['failed', { transfer: 'failed' }, { isOwn: true }],
   ['storageFull', { transfer: 'failed', failure: 'storageFull' }, {}],
+  ['storageFull', {}, { hasFreeSpace: false }],
   ['damaged', { transfer: 'failed', failure: 'invalidData' }, {}],
   ['missing', { transfer: 'done', isFileMissing: true }, {}],
 ])('the status is %s for attachment %j and conditions %j', (expectedStatus, fields, conditions) => {

@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNearby } from '@/hooks/useNearby';
-import { useTransferProgress } from '@/hooks/useTransferProgress';
+import { useStores } from '@/hooks/useServices';
 import type { IconName } from '@/theme/icon-name';
 import type { Chat } from '@/types/chat';
 import type { Attachment, Message } from '@/types/message';
 
-import { getTransferStatus } from './transfer-status';
+import { getTransferStatus, hasCompleteFile } from './transfer-status';
+import { useHasFreeSpace } from './useHasFreeSpace';
 
 const STATUS_ICONS = {
   waiting: 'hourglass-outline',
@@ -29,16 +31,17 @@ export interface Transfer {
 export function useTransfer(chat: Chat, { id, isOwn, senderId }: Message, attachment: Attachment): Transfer {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
-  const activeByteOffset = useTransferProgress(id);
+  const activeByteOffset = useStore(useStores().transfers, (byteOffsets) => byteOffsets[id] ?? null);
   const peerIds = isOwn ? chat.recipientIds : [senderId];
   const arePeersInRange = useNearby(({ peers }) => peerIds.every((peerId) => peerId in peers));
+  const isActive = activeByteOffset !== null;
+  const isAwaitingBytes = !isOwn && !isActive && attachment.transfer !== 'done';
+  const hasFreeSpace = useHasFreeSpace(
+    isAwaitingBytes ? attachment.sizeBytes - attachment.transferredBytes : 0,
+  );
 
-  const status = getTransferStatus(attachment, {
-    isOwn,
-    isActive: activeByteOffset !== null,
-    arePeersInRange,
-  });
-  const isFileAvailable = status === 'done' || (isOwn && status !== 'missing');
+  const status = getTransferStatus(attachment, { isOwn, isActive, arePeersInRange, hasFreeSpace });
+  const isFileAvailable = hasCompleteFile(attachment, isOwn);
   if (status === 'done' || status === 'queued') return { isFileAvailable, progress: null, status: null };
 
   const transferredBytes = activeByteOffset ?? attachment.transferredBytes;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MessageThumbnail } from '@/components/attachments/MessageThumbnail';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { MessageSummaryLine } from '@/components/ui/MessageSummaryLine';
@@ -27,14 +28,17 @@ export function BubbleQuote({ original, colors, onPress, onLongPress }: BubbleQu
       label={t('chat.bubble.showOriginal')}
       accessible={onPress !== undefined}
       feedback={onPress ? 'dim' : 'none'}
-      style={styles.quote(colors.inset)}
+      style={[styles.quote(colors.inset), styles.row]}
       onPress={() => onPress?.(original.id)}
       onLongPress={onLongPress}
     >
-      <AppText variant="detailStrong" color={colors.accent} numberOfLines={1}>
-        {useSenderName(original)}
-      </AppText>
-      <MessageSummaryLine message={original} color={colors.text} numberOfLines={2} />
+      <View style={styles.texts}>
+        <AppText variant="detailStrong" color={colors.accent} numberOfLines={1}>
+          {useSenderName(original)}
+        </AppText>
+        <MessageSummaryLine message={original} color={colors.text} numberOfLines={2} />
+      </View>
+      <MessageThumbnail message={original} />
     </AppPressable>
   );
 }
@@ -62,5 +66,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.card - QUOTE_MARGIN,
     backgroundColor: theme.colors[fill],
   }),
+  row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
+  texts: { flexGrow: 1, flexShrink: 1 },
   unavailableText: { fontStyle: 'italic' },
 }));

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Composer } from '@/components/composer/Composer';
 import { ReadOnlyNotice } from '@/components/composer/ReadOnlyNotice';
+import type { ComposerCommands } from '@/components/composer/useComposer';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import type { ComposerCommands } from '@/hooks/useComposer';
 import { useKeyboardOffset } from '@/hooks/useKeyboardOffset';
 import type { Chat } from '@/types/chat';
 import { isChatWritable } from '@/utils/chat-status';

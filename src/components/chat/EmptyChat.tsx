@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Chat } from '@/types/chat';
-
 import { isChatWritable } from '@/utils/chat-status';
 
 export function EmptyChat({ chat }: { chat: Chat }): ReactElement {

@@ -15,10 +15,9 @@ import { isLargeEmojiText } from './bubble-text';
 import { BubbleFrame } from './BubbleFrame';
 import { BubbleQuote, UnavailableQuote } from './BubbleQuote';
 import { BubbleText } from './BubbleText';
-import { isChatWritable } from '@/utils/chat-status';
+import { FailureLine } from './FailureLine';
 import { LargeEmoji } from './LargeEmoji';
 import { MessageMeta } from './MessageMeta';
-import { RetryButton } from './RetryButton';
 import { SenderName } from './SenderName';
 
 interface MessageBubbleProps {
@@ -52,7 +51,6 @@ export function MessageBubble({
   const hasQuote = message.replyToId !== null && !deleted;
   const hasText = deleted || Boolean(text);
   const isLargeEmoji = message.kind === 'text' && !isForwarded && !hasQuote && isLargeEmojiText(text ?? '');
-  const hasRetry = message.status === 'failed' && isChatWritable(chat) && !isLifted;
   const meta = hasText ? null : <MessageMeta message={message} color={colors.muted} />;
   const contentProps = { chat, message, colors, meta, onLongPress };
 
@@ -84,12 +82,20 @@ export function MessageBubble({
               )}
             </View>
           )}
-          {attachment && <AttachmentContent {...contentProps} attachment={attachment} />}
-          {poll && <PollContent {...contentProps} poll={poll} />}
+          {/* The keys reset the state and the animated bars when the list recycles the row. */}
+          {attachment && (
+            <AttachmentContent
+              key={message.id}
+              {...contentProps}
+              attachment={attachment}
+              hasTail={endsCluster}
+            />
+          )}
+          {poll && <PollContent key={message.id} {...contentProps} poll={poll} />}
           {hasText && <BubbleText message={message} colors={colors} onExpand={onExpand} />}
         </BubbleFrame>
       )}
-      {hasRetry && <RetryButton messageId={message.id} />}
+      {message.status === 'failed' && !isLifted && <FailureLine chat={chat} message={message} />}
     </View>
   );
 }

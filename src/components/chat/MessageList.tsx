@@ -5,20 +5,20 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useKeyboardOffset } from '@/hooks/useKeyboardOffset';
-import { useMessageList } from '@/hooks/useMessageList';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing } from '@/theme/tokens';
 import type { Chat } from '@/types/chat';
 import { isChatWritable } from '@/utils/chat-status';
-import type { MessageRowData } from '@/utils/message-rows';
 
 import { ChatScrollView } from './ChatScrollView';
 import { EmptyChat } from './EmptyChat';
 import { JumpButton } from './JumpButton';
+import type { MessageRowData } from './message-rows';
 import { MessageRow } from './MessageRow';
 import type { BubbleCallbacks } from './PressableBubble';
 import { QueueBanner } from './QueueBanner';
 import { HIGHLIGHT_DURATION_MS } from './RowHighlight';
+import { useMessageList } from './useMessageList';
 
 const DRAW_DISTANCE = 250;
 const CONTENT_POSITION = { startRenderingFromBottom: true };

@@ -5,9 +5,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { StatusTick } from '@/components/ui/StatusTick';
-import { useMessageTime } from '@/hooks/useMessageTime';
 import type { ColorName } from '@/theme/themes';
 import type { Message } from '@/types/message';
+
+import { useMessageTime } from './useMessageTime';
 
 const NO_BREAK_SPACE = '\u00A0';
 const TICK_WIDTH_IN_CHARACTERS = 3;

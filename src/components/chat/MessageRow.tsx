@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ReactionChips } from '@/components/reactions/ReactionChips';
 import { Avatar } from '@/components/ui/Avatar';
 import type { Chat } from '@/types/chat';
-
 import { isChatWritable } from '@/utils/chat-status';
+
 import { DaySeparator, SystemMessage, UnreadSeparator } from './ListAnnotations';
-import type { MessageRowData } from '@/utils/message-rows';
+import type { MessageRowData } from './message-rows';
 import { type BubbleCallbacks, PressableBubble } from './PressableBubble';
 import { RowHighlight } from './RowHighlight';
 import { SwipeToReply } from './SwipeToReply';

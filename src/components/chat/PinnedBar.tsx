@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MessageThumbnail } from '@/components/attachments/MessageThumbnail';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -49,6 +50,7 @@ export function PinnedBar({ chatId, onSelect }: PinnedBarProps): ReactElement | 
             <View key={id} style={styles.segment(id === pin.id)} />
           ))}
         </View>
+        <MessageThumbnail message={pin} />
         <View style={styles.texts}>
           <AppText variant="caption" color="primary" numberOfLines={1}>
             {title}

@@ -30,3 +30,7 @@ test('collapses many short lines', () => {
 test('collapses long text at a grapheme boundary', () => {
   expect(collapseText(FAMILY_EMOJI.repeat(100))).toBe(`${FAMILY_EMOJI.repeat(54)}…`);
 });
+
+test('collapses text at the end of a word', () => {
+  expect(collapseText('bridge '.repeat(200))).toMatch(/ bridge…$/);
+});

@@ -7,6 +7,8 @@ const COLLAPSED_LIMITS = { length: 600, lineCount: 12 };
 /** Exceeds `COLLAPSED_LIMITS`, so that Read more never hides only a few words. */
 const UNCOLLAPSED_LIMITS = { length: 800, lineCount: 16 };
 
+/** Bounded, so that text without spaces keeps its length. */
+const TRAILING_WORD = /\s\S{1,20}$/;
 const LETTER = /\p{L}/u;
 /** Hebrew, Arabic, Syriac, Thaana, N'Ko and their presentation forms. */
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
@@ -33,7 +35,10 @@ export function collapseText(text: string): string | null {
 
   let prefix = '';
   for (const grapheme of splitGraphemes(lines.slice(0, COLLAPSED_LIMITS.lineCount).join('\n'))) {
-    if (prefix.length + grapheme.length > COLLAPSED_LIMITS.length) break;
+    if (prefix.length + grapheme.length > COLLAPSED_LIMITS.length) {
+      prefix = prefix.replace(TRAILING_WORD, '');
+      break;
+    }
     prefix += grapheme;
   }
   return `${prefix.trimEnd()}…`;

@@ -1,5 +1,5 @@
-import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -7,14 +7,15 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AttachButton } from '@/components/attachments/AttachButton';
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { Banner } from '@/components/ui/Banner';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { VoiceComposer } from '@/components/voice/VoiceComposer';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { type ComposerCommands, useComposer } from '@/hooks/useComposer';
 import { useFontScale } from '@/hooks/useFontScale';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 import { ComposerTargetBar } from './ComposerTargetBar';
+import { type ComposerCommands, useComposer } from './useComposer';
 
 /** At the default text size. Larger text shows fewer lines, so that the input still fits above the keyboard. */
 const MAX_VISIBLE_LINE_COUNT = 6;
@@ -29,10 +30,10 @@ export function Composer({ chatId, ref }: ComposerProps): ReactElement {
   const fontScale = useFontScale();
   const inputRef = useRef<TextInput>(null);
   const composer = useComposer(chatId);
-  const { isEditing, issue, target } = composer;
+  const { hasUnsavedEdit, isEditing, issue, target } = composer;
   const replyToId = isEditing ? undefined : target?.id;
 
-  useAndroidBack(useIsFocused() && isEditing, composer.cancelTarget);
+  useAndroidBack(useIsFocused() && isEditing && !hasUnsavedEdit, composer.cancelTarget);
 
   function focusInput(): void {
     // Android Back closes the keyboard but keeps the focus, and `focus` has no effect on a focused input.
@@ -77,6 +78,7 @@ export function Composer({ chatId, ref }: ComposerProps): ReactElement {
       <VoiceComposer
         chatId={chatId}
         replyToId={replyToId}
+        isEditing={isEditing}
         sendButton={isEditing || issue !== 'required' ? sendButton : null}
       >
         {!isEditing && <AttachButton chatId={chatId} replyToId={replyToId} />}
@@ -90,6 +92,7 @@ export function Composer({ chatId, ref }: ComposerProps): ReactElement {
           onChangeText={composer.setText}
         />
       </VoiceComposer>
+      <DiscardGuard hasChanges={hasUnsavedEdit} />
     </View>
   );
 }

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MessageThumbnail } from '@/components/attachments/MessageThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { MessageSummaryLine } from '@/components/ui/MessageSummaryLine';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useSenderName } from '@/hooks/useSenderName';
 import type { Message } from '@/types/message';
 
@@ -19,6 +21,7 @@ interface ComposerTargetBarProps {
 /** Shows the message that the composer quotes or edits. */
 export function ComposerTargetBar({ message, isEditing, onCancel }: ComposerTargetBarProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const name = useSenderName(message);
   const replyTitle = message.isOwn
     ? t('chat.composer.replyingToSelf')
@@ -26,13 +29,14 @@ export function ComposerTargetBar({ message, isEditing, onCancel }: ComposerTarg
 
   return (
     <View style={styles.bar}>
-      <Icon name={isEditing ? 'create-outline' : 'arrow-undo'} size={20} color="primary" />
+      {!isLargeText && <Icon name={isEditing ? 'create-outline' : 'arrow-undo'} size={20} color="primary" />}
       <View accessible aria-live="polite" style={styles.texts}>
         <AppText variant="detailStrong" color="primary" numberOfLines={1}>
           {isEditing ? t('chat.composer.editing') : replyTitle}
         </AppText>
         <MessageSummaryLine message={message} />
       </View>
+      <MessageThumbnail message={message} />
       <IconButton
         icon="close"
         iconSize={20}
@@ -51,5 +55,5 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.banner,
     backgroundColor: theme.colors.surface,
   },
-  texts: { flex: 1, paddingLeft: 10, paddingVertical: theme.spacing.sm },
+  texts: { flex: 1, paddingHorizontal: 10, paddingVertical: theme.spacing.sm },
 }));

@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MessageThumbnail } from '@/components/attachments/MessageThumbnail';
 import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
@@ -23,8 +24,6 @@ import type { Message } from '@/types/message';
 import { matchesSearchTerms, splitSearchTerms } from '@/utils/text';
 
 import { ForwardChatRow } from './ForwardChatRow';
-
-const CONTENT_CONTAINER_STYLE = { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg };
 
 interface ForwardPickerProps {
   message: Message;
@@ -67,19 +66,16 @@ export function ForwardPicker({ message, chats }: ForwardPickerProps): ReactElem
   return (
     <>
       <SearchField value={query} style={styles.search} onChangeText={setQuery} />
-      <FlashList
+      <CardList
         data={matchingChats}
         keyExtractor={(chat) => chat.id}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={CONTENT_CONTAINER_STYLE}
+        paddingBottom={spacing.lg}
         ListHeaderComponent={terms.length === 0 ? <MessagePreview message={message} /> : null}
         ListEmptyComponent={
           <EmptyState
             icon="search"
-            title={t('actions.forward.noResults.title')}
-            text={t('actions.forward.noResults.text')}
+            title={t('actions.forward.noResults')}
+            text={t('search.tryAnotherName')}
           />
         }
         renderItem={({ item: chat, index }) => (
@@ -116,9 +112,10 @@ function MessagePreview({ message }: { message: Message }): ReactElement {
     <>
       <View style={styles.preview}>
         <Icon name="arrow-redo" size={20} color="primary" />
+        <MessageThumbnail message={message} />
         <MessageSummaryLine message={message} color="text" numberOfLines={2} />
       </View>
-      <SectionHeading title={t('actions.forward.chats')} />
+      <SectionHeading title={t('chats.title')} />
     </>
   );
 }

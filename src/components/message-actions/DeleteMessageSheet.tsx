@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -51,12 +50,8 @@ export function DeleteMessageSheet({
       onClose={onClose}
     >
       {!isLargeText && cancellationText && (
-        <Banner tone="warning" icon="time-outline" text={cancellationText} style={styles.banner} />
+        <Banner tone="warning" icon="time-outline" text={cancellationText} />
       )}
     </ConfirmationSheet>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  banner: { marginTop: theme.spacing.lg },
-}));

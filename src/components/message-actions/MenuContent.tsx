@@ -5,9 +5,9 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { StyleSheet } from 'react-native-unistyles';
 
 import { QUICK_REACTION_BAR_SIZE, QuickReactionBar } from '@/components/reactions/QuickReactionBar';
+import { getOwnEmoji } from '@/components/reactions/reaction-groups';
 import { useIsLargeText } from '@/hooks/useFontScale';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
-import { getOwnEmoji } from '@/utils/reactions';
 
 import { ActionList } from './ActionList';
 import { LiftedBubble } from './LiftedBubble';

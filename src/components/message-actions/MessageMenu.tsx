@@ -1,14 +1,14 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { EmojiPicker } from '@/components/reactions/EmojiPicker';
+import { getOwnEmoji } from '@/components/reactions/reaction-groups';
+import { useToggleReaction } from '@/components/reactions/useToggleReaction';
 import { Overlay } from '@/components/ui/Overlay';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useMessage } from '@/hooks/useMessage';
 import { useReceipts } from '@/hooks/useReceipts';
-import { useToggleReaction } from '@/hooks/useToggleReaction';
 import type { Chat } from '@/types/chat';
 import type { Message } from '@/types/message';
-import { getOwnEmoji } from '@/utils/reactions';
 
 import { DeleteMessageSheet } from './DeleteMessageSheet';
 import type { MenuTarget } from './menu-target';

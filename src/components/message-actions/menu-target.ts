@@ -4,6 +4,6 @@ export interface MenuTarget {
   messageId: string;
   /** The position of the bubble in the window. */
   frame: LayoutRectangle;
-  startsCluster?: boolean;
-  endsCluster?: boolean;
+  startsCluster: boolean;
+  endsCluster: boolean;
 }

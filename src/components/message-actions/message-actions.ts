@@ -1,3 +1,4 @@
+import { hasCompleteFile } from '@/components/attachments/transfer-status';
 import type { Chat } from '@/types/chat';
 import type { Message, RecipientReceipt } from '@/types/message';
 import { isChatWritable } from '@/utils/chat-status';
@@ -30,25 +31,23 @@ export function canChangeMessage({ chat, message }: MessageState): boolean {
   return isChatWritable(chat) && !message.deleted;
 }
 
-function hasFailedRecipient({ chat, receipts }: MessageState): boolean {
-  return receipts.some(
-    ({ installId, status }) => status === 'failed' && chat.recipientIds.includes(installId),
+/** A recipient who has left the group cannot receive the message again. */
+export function canRetryMessage(state: MessageState): boolean {
+  const { chat, receipts } = state;
+  return (
+    canChangeMessage(state) &&
+    receipts.some(({ installId, status }) => status === 'failed' && chat.recipientIds.includes(installId))
   );
-}
-
-function hasCompleteContent({ attachment, deleted, isOwn }: Message): boolean {
-  if (!attachment) return !deleted;
-  return !attachment.isFileMissing && (isOwn || attachment.transfer === 'done');
 }
 
 export function listMessageActions(state: MessageState, isPinned: boolean): MessageAction[] {
   const { message } = state;
   const canChange = canChangeMessage(state);
   const availability: Record<MessageAction, boolean> = {
-    retry: canChange && hasFailedRecipient(state),
+    retry: canRetryMessage(state),
     reply: canChange,
     edit: canChange && message.isOwn && message.kind === 'text',
-    forward: hasCompleteContent(message),
+    forward: message.attachment ? hasCompleteFile(message.attachment, message.isOwn) : !message.deleted,
     pin: canChange && !isPinned,
     unpin: canChange && isPinned,
     copy: message.text !== null,

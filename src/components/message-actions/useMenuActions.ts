@@ -16,7 +16,7 @@ import {
   type MessageState,
 } from './message-actions';
 
-interface MenuCallbacks {
+interface ActionCallbacks {
   onReply: (message: Message) => void;
   onEdit: (message: Message) => void;
   onDelete: (action: DeletionAction) => void;
@@ -29,7 +29,7 @@ interface MenuActions {
 
 export function useMenuActions(
   state: MessageState,
-  { onReply, onEdit, onDelete }: MenuCallbacks,
+  { onReply, onEdit, onDelete }: ActionCallbacks,
 ): MenuActions {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

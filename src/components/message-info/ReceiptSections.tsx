@@ -34,7 +34,7 @@ export function ReceiptSections({ chat, messageId }: { chat: Chat; messageId: st
           {type === 'delivered' && !areReadReceiptsOn && (
             <Footnote text={t('actions.info.readReceiptsOff')} />
           )}
-          {type === 'queued' && (
+          {type === 'queued' && !chat.blocked && (
             <Footnote
               text={t('actions.info.queueNote', {
                 names: formatList(receipts.map((receipt) => receipt.displayName)),

@@ -36,8 +36,7 @@ export function PollContent({
 }: PollContentProps): ReactElement {
   const { t } = useTranslation();
   const { history, messages } = useServices();
-  // An id rather than a flag, because the list recycles this component for other polls.
-  const [sheetMessageId, setSheetMessageId] = useState<string | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const voteCount = countVotes(poll);
 
   const vote = useAction((optionId: string) => {
@@ -78,7 +77,7 @@ export function PollContent({
             label={t('polls.viewVotes', { count: voteCount })}
             feedback="dim"
             style={styles.voteCount}
-            onPress={() => setSheetMessageId(message.id)}
+            onPress={() => setIsSheetVisible(true)}
             onLongPress={onLongPress}
           >
             <AppText variant="detailStrong" color={colors.accent}>
@@ -88,11 +87,7 @@ export function PollContent({
         )}
         <View style={styles.meta}>{meta}</View>
       </View>
-      <PollVotesSheet
-        poll={poll}
-        visible={sheetMessageId === message.id}
-        onClose={() => setSheetMessageId(null)}
-      />
+      <PollVotesSheet poll={poll} visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </View>
   );
 }
@@ -100,7 +95,7 @@ export function PollContent({
 const styles = StyleSheet.create((theme) => ({
   poll: { width: 272, maxWidth: '100%', paddingTop: theme.spacing.sm, paddingHorizontal: theme.spacing.md },
   instruction: { marginTop: theme.spacing.xxs, marginBottom: theme.spacing.xs },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: theme.spacing.md },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.spacing.md },
   voteCount: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  meta: { marginLeft: 'auto', paddingBottom: theme.spacing.sm },
+  meta: { marginLeft: 'auto', paddingVertical: theme.spacing.sm },
 }));

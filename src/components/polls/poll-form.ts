@@ -17,8 +17,8 @@ function normalizeLabel(label: string): string {
 function findOptionIssue(label: string, index: number, labels: string[]): string | undefined {
   const previousLabels = labels.slice(0, index);
   if (isBlankOption(label)) {
-    const missingCount = MIN_POLL_OPTIONS - labels.filter((other) => !isBlankOption(other)).length;
-    return previousLabels.filter(isBlankOption).length < missingCount ? 'required' : undefined;
+    const hasEnoughOptions = labels.filter((other) => !isBlankOption(other)).length >= MIN_POLL_OPTIONS;
+    return hasEnoughOptions || previousLabels.some(isBlankOption) ? undefined : 'required';
   }
   if (previousLabels.map(normalizeLabel).includes(normalizeLabel(label))) return 'duplicate';
   return pollOptionLabelSchema.safeParse(label).error?.issues[0]?.message;

@@ -5,11 +5,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppPressable } from '@/components/ui/AppPressable';
 import { Icon } from '@/components/ui/Icon';
-import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 const TABS = [
   { category: 'smileys_emotion', icon: 'happy' },
-  { category: 'people_body', icon: 'hand-left' },
   { category: 'animals_nature', icon: 'paw' },
   { category: 'food_drink', icon: 'pizza' },
   { category: 'travel_places', icon: 'airplane' },
@@ -34,7 +33,7 @@ export function EmojiCategoryTabs({ selectedCategory, onSelect }: EmojiCategoryT
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1 }}
+        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: spacing.sm }}
       >
         {TABS.map(({ category, icon }) => {
           const isSelected = category === selectedCategory;

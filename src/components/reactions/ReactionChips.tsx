@@ -7,15 +7,15 @@ import { AppPressable, type AppPressableProps } from '@/components/ui/AppPressab
 import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useToggleReaction } from '@/hooks/useToggleReaction';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import type { Chat } from '@/types/chat';
 import type { Message } from '@/types/message';
 import { isChatWritable } from '@/utils/chat-status';
 import { joinLabel } from '@/utils/join-label';
-import { groupReactions, type ReactionGroup } from '@/utils/reactions';
 
+import { groupReactions, type ReactionGroup } from './reaction-groups';
 import { ReactionRow } from './ReactionRow';
+import { useToggleReaction } from './useToggleReaction';
 
 const MAX_EMOJI_CHIPS = 4;
 

@@ -28,7 +28,8 @@ export function listEmojis(): EmojiEntry[] {
       .filter((entry) => Number(entry.emoji_version) <= MAX_EMOJI_VERSION)
       .map(({ emoji, name, skin_tone_support: hasSkinTones }) => ({
         emoji,
-        category: group.slug,
+        // Two groups share a tab, as on the system keyboard, because nine tabs do not fit a phone.
+        category: group.slug === 'people_body' ? 'smileys_emotion' : group.slug,
         hasSkinTones,
         searchText: [emoji, name, ...(keywordsByEmoji[emoji] ?? [])].join(' '),
       })),

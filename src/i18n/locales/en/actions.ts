@@ -37,8 +37,7 @@ export const actions = {
     noResults: 'No emoji found. Try another word.',
     skinTone: 'Change the skin tone',
     categories: {
-      smileys_emotion: 'Smileys',
-      people_body: 'People',
+      smileys_emotion: 'Smileys and people',
       animals_nature: 'Animals and nature',
       food_drink: 'Food and drink',
       travel_places: 'Travel and places',
@@ -50,7 +49,6 @@ export const actions = {
   },
   forward: {
     title: 'Forward to',
-    chats: 'Chats',
     send: 'Forward',
     chooseChats: 'Choose one or more chats',
     selected_one: '{{count}} chat selected',
@@ -62,7 +60,7 @@ export const actions = {
       text: 'Start a chat with someone nearby, then forward this message to them.',
       action: 'Find people nearby',
     },
-    noResults: { title: 'No chats found', text: 'Check the spelling or try another name.' },
+    noResults: 'No chats found',
   },
   info: {
     title: 'Message info',

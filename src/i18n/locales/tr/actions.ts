@@ -17,7 +17,7 @@ export const actions: Translation<'actions'> = {
   copied: 'Kopyalandı',
   pinReplaced: {
     title: 'En eskisinin yerine sabitlendi',
-    text: 'Bir sohbette en fazla {{maxPins}} mesaj sabitlenebilir.',
+    text: 'En fazla {{maxPins}} mesaj sabitlenir.',
   },
   deletion: {
     deleteForMe: {
@@ -42,8 +42,7 @@ export const actions: Translation<'actions'> = {
     noResults: 'Emoji bulunamadı. İngilizce bir kelimeyle aramayı dene.',
     skinTone: 'Ten rengini değiştir',
     categories: {
-      smileys_emotion: 'Yüz ifadeleri',
-      people_body: 'İnsanlar',
+      smileys_emotion: 'Yüzler ve insanlar',
       animals_nature: 'Hayvanlar ve doğa',
       food_drink: 'Yiyecek ve içecek',
       travel_places: 'Seyahat ve yerler',
@@ -55,7 +54,6 @@ export const actions: Translation<'actions'> = {
   },
   forward: {
     title: 'Mesajı ilet',
-    chats: 'Sohbetler',
     send: 'İlet',
     chooseChats: 'En az bir sohbet seç',
     selected_one: '{{count}} sohbet seçildi',
@@ -67,7 +65,7 @@ export const actions: Translation<'actions'> = {
       text: 'Yakınındaki biriyle sohbet başlat, sonra bu mesajı ona ilet.',
       action: 'Yakındakileri bul',
     },
-    noResults: { title: 'Sohbet bulunamadı', text: 'Yazımı kontrol et ya da başka bir ad dene.' },
+    noResults: 'Sohbet bulunamadı',
   },
   info: {
     title: 'Mesaj bilgisi',

@@ -1,6 +1,6 @@
-import { useAction } from './useAction';
-import { useServices } from './useServices';
-import { useSystemActivity } from './useSystemActivity';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { useSystemActivity } from '@/hooks/useSystemActivity';
 
 /** Returns the function that opens the share sheet for the attachment of `messageId`. */
 export function useShareAttachment(messageId: string): () => void {

@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useServices } from '@/hooks/useServices';
 import type { MessagePage, PageCursor } from '@/services/messages/history-service';
 import { queryKeys } from '@/stores/query-keys';
 import type { Message } from '@/types/message';
-
-import { useServices } from './useServices';
 
 const PAGE_SIZE = 50;
 /**

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useRef } from 'react';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
-import { useKeyboardOffset } from './useKeyboardOffset';
+import { useKeyboardOffset } from '@/hooks/useKeyboardOffset';
 
 export interface ListViewport {
   height: number;

@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useAction } from '@/hooks/useAction';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useServices } from '@/hooks/useServices';
+import { useSystemActivity } from '@/hooks/useSystemActivity';
 import type { ImageFile } from '@/platform/interfaces';
-
-import { useAction } from './useAction';
-import { useAdapters } from './useAdapters';
-import { useServices } from './useServices';
-import { useSystemActivity } from './useSystemActivity';
 
 export const MAX_SELECTED_PHOTOS = 20;
 

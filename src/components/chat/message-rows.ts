@@ -25,6 +25,12 @@ function arrivedOnSameDay(earlier: Message | undefined, later: Message): boolean
   return earlier !== undefined && isSameDay(earlier.receivedAt, later.receivedAt);
 }
 
+/** Includes the messages that arrived after the divider was placed, as far as they are loaded. */
+function countUnread(divider: UnreadDivider, messagesBelow: Message[]): number {
+  const incomingMessages = messagesBelow.filter(({ isOwn, kind }) => !isOwn && kind !== 'system');
+  return Math.max(divider.unreadCount, incomingMessages.length);
+}
+
 export function buildMessageRows(
   { messages, hasOlder }: MessagePage,
   divider: UnreadDivider | null,
@@ -44,7 +50,8 @@ export function buildMessageRows(
     startsDay: !arrivedOnSameDay(messages[index - 1], message),
     startsCluster: !areClustered(messages[index - 1], message),
     endsCluster: !areClustered(message, messages[index + 1]),
-    dividerUnreadCount: message.id === divider?.messageId ? divider.unreadCount : null,
+    dividerUnreadCount:
+      message.id === divider?.messageId ? countUnread(divider, messages.slice(index)) : null,
   }));
   // A row's height depends on the previous message, so the first row would move the content when a page loads.
   return hasOlder ? rows.slice(1) : rows;

@@ -1,8 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
+import { useFormatters } from '@/hooks/useFormatters';
 import type { MessageSummary } from '@/types/message';
-
-import { useFormatters } from './useFormatters';
 
 /** Returns the time of sending, with its day when the message arrived on another day. */
 export function useMessageTime({ sentAt, receivedAt }: MessageSummary): string {

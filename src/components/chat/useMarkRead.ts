@@ -1,12 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import { useAdapters } from '@/hooks/useAdapters';
+import { useIsContentVisible } from '@/hooks/useIsContentVisible';
+import { useServices } from '@/hooks/useServices';
 import type { Chat } from '@/types/chat';
 import { getErrorCode } from '@/utils/app-error';
-
-import { useAdapters } from './useAdapters';
-import { useIsContentVisible } from './useIsContentVisible';
-import { useServices } from './useServices';
 
 /**
  * Returns a function that marks the chat as read up to `sequenceNumber`, provided that the user can see the screen.

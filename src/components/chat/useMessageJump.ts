@@ -2,11 +2,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Message } from '@/types/message';
 
 import type { AutoScroll } from './useAutoScroll';
 import type { MessageWindow } from './useMessageWindow';
-import { useStableCallback } from './useStableCallback';
 
 /** High enough to stay above an open keyboard. */
 const TARGET_VIEW_POSITION = 0.25;

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 
+import { useAdapters } from '@/hooks/useAdapters';
+import { useMessage } from '@/hooks/useMessage';
+import { useNotices } from '@/hooks/useNotices';
+import { useOwnMessageEvent } from '@/hooks/useOwnMessageEvent';
+import { useServices } from '@/hooks/useServices';
 import { messageTextSchema, type TextIssue } from '@/protocol/text-schemas';
-import { queryKeys } from '@/stores/query-keys';
 import type { Message } from '@/types/message';
 
-import { useAdapters } from './useAdapters';
 import { useDraft } from './useDraft';
-import { useNotices } from './useNotices';
-import { useOwnMessageEvent } from './useOwnMessageEvent';
-import { useServices } from './useServices';
-import { useStoredData } from './useStoredData';
 
 export interface ComposerCommands {
   startReply: (message: Message) => void;
@@ -22,6 +21,7 @@ interface ComposerState extends ComposerCommands {
   /** Why `text` cannot be sent; null when it can. */
   issue: TextIssue | null;
   isEditing: boolean;
+  hasUnsavedEdit: boolean;
   /** The message that is quoted or edited. */
   target: Message | null;
   cancelTarget: () => void;
@@ -41,6 +41,7 @@ export function useComposer(chatId: string): ComposerState {
   const replyTarget = useAvailableMessage(chatId, draft.replyToId);
   const text = edit && editTarget ? edit.text : draft.text;
   const parsedText = messageTextSchema.safeParse(text);
+  const hasUnsavedEdit = editTarget !== null && parsedText.data !== editTarget.text;
 
   // Photos, files, voice messages and polls are sent by other components.
   useOwnMessageEvent(chatId, (sentMessages) => {
@@ -50,7 +51,7 @@ export function useComposer(chatId: string): ComposerState {
   function submitText(): void {
     try {
       if (editTarget) {
-        if (parsedText.data !== editTarget.text) messages.editMessage(editTarget.id, text);
+        if (hasUnsavedEdit) messages.editMessage(editTarget.id, text);
         setEdit(null);
       } else {
         messages.sendText(chatId, text, replyTarget?.id);
@@ -68,6 +69,7 @@ export function useComposer(chatId: string): ComposerState {
       editTarget ? setEdit({ messageId: editTarget.id, text: nextText }) : updateDraft({ text: nextText }),
     issue: (parsedText.error?.issues[0]?.message as TextIssue | undefined) ?? null,
     isEditing: editTarget !== null,
+    hasUnsavedEdit,
     target: editTarget ?? replyTarget,
     startReply: (message) => {
       setEdit(null);
@@ -81,9 +83,6 @@ export function useComposer(chatId: string): ComposerState {
 
 /** Returns null once the message is deleted, which ends the reply or the edit. */
 function useAvailableMessage(chatId: string, messageId: string | null): Message | null {
-  const { history } = useServices();
-  const message = useStoredData([...queryKeys.chat(chatId), 'composerTarget', messageId], () =>
-    messageId === null ? null : history.getMessage(messageId),
-  );
+  const message = useMessage(chatId, messageId);
   return message?.deleted ? null : message;
 }

@@ -2,18 +2,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { canRetryMessage } from '@/components/message-actions/message-actions';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useAction } from '@/hooks/useAction';
+import { useReceipts } from '@/hooks/useReceipts';
 import { useServices } from '@/hooks/useServices';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+import type { Chat } from '@/types/chat';
+import type { Message } from '@/types/message';
 
-export function RetryButton({ messageId }: { messageId: string }): ReactElement {
+/** Follows the bubble of a failed message, and offers Retry when that can succeed. */
+export function FailureLine({ chat, message }: { chat: Chat; message: Message }): ReactElement {
   const { t } = useTranslation();
   const { messages } = useServices();
-  const retry = useAction(() => messages.retryMessage(messageId));
+  const retry = useAction(() => messages.retryMessage(message.id));
+  const receipts = useReceipts(chat.id, message.id);
 
+  if (!canRetryMessage({ chat, message, receipts })) {
+    return (
+      <AppText variant="detail" color="error" style={styles.status}>
+        {t('messages.status.failed')}
+      </AppText>
+    );
+  }
   return (
     <AppPressable
       role="button"
@@ -34,6 +47,7 @@ export function RetryButton({ messageId }: { messageId: string }): ReactElement 
 }
 
 const styles = StyleSheet.create((theme) => ({
+  status: { padding: theme.spacing.xs },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useEffect, useMemo, useState } from 'react';
+import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
+import { useOwnMessageEvent } from '@/hooks/useOwnMessageEvent';
+import { useServices } from '@/hooks/useServices';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { useTimer } from '@/hooks/useTimer';
 import type { Chat } from '@/types/chat';
-import { buildMessageRows, type MessageRowData, type UnreadDivider } from '@/utils/message-rows';
 
+import { buildMessageRows, type MessageRowData, type UnreadDivider } from './message-rows';
 import { useAutoScroll } from './useAutoScroll';
 import { useListViewport } from './useListViewport';
 import { useMarkRead } from './useMarkRead';
 import { useMessageJump } from './useMessageJump';
 import { useMessageWindow } from './useMessageWindow';
-import { useOwnMessageEvent } from './useOwnMessageEvent';
-import { useServices } from './useServices';
-import { useStableCallback } from './useStableCallback';
-import { useTimer } from './useTimer';
 
 /** Exceeds the 100 ms after its first layout during which FlashList does not keep the scroll position. */
 const VIEWPORT_CHECK_INTERVAL_MS = 120;
@@ -90,16 +90,22 @@ export function useMessageList(
     scheduleViewportCheck();
   }
 
-  // Auto-scroll continues under another screen, so it may have passed messages that the user has not seen.
-  const returnToUnread = useStableCallback(() => {
-    const nextDivider = autoScroll.isEnabled() ? findUnreadDivider() : null;
+  // Auto-scroll continues under another screen, so it may pass messages that the user has not seen.
+  const shouldReturnToUnread = useRef(false);
+  const handleBlur = useStableCallback(() => {
+    shouldReturnToUnread.current = autoScroll.isEnabled();
+  });
+  const handleFocus = useStableCallback(() => {
+    const nextDivider = shouldReturnToUnread.current ? findUnreadDivider() : null;
     if (!nextDivider) return;
     setDivider(nextDivider);
     jumpToMessage(nextDivider.messageId);
   });
-  useEffect(() => navigation.addListener('focus', returnToUnread), [navigation, returnToUnread]);
+  useEffect(() => navigation.addListener('blur', handleBlur), [navigation, handleBlur]);
+  useEffect(() => navigation.addListener('focus', handleFocus), [navigation, handleFocus]);
 
   useOwnMessageEvent(chat.id, () => {
+    shouldReturnToUnread.current = false;
     setDivider(null);
     if (!autoScroll.isEnabled()) jumpToMessage(null);
   });

@@ -44,6 +44,12 @@ test('the unread divider splits a cluster', () => {
   ]);
 });
 
+test('the unread divider counts the messages that arrive below it', () => {
+  const [firstRow] = buildRows([{}, {}, {}], false, { messageId: 'message-0', unreadCount: 1 });
+
+  expect(firstRow?.dividerUnreadCount).toBe(3);
+});
+
 test('separates days by arrival time', () => {
   const rows = buildRows([{}, { sentAt: NOON - 30 * DAY_MS }, { receivedAt: NOON + DAY_MS }]);
 

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
-import { useServices } from './useServices';
+import { useServices } from '@/hooks/useServices';
 
 /** While the screen has focus, the connection service gives priority to the people in `chatId`. */
 export function useReportOpenChat(chatId: string): void {

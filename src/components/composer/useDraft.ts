@@ -1,14 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { useAdapters } from '@/hooks/useAdapters';
+import { useNotices } from '@/hooks/useNotices';
+import { useServices } from '@/hooks/useServices';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { useTimer } from '@/hooks/useTimer';
 import type { Draft } from '@/types/chat';
 import { getErrorCode } from '@/utils/app-error';
-
-import { useAdapters } from './useAdapters';
-import { useNotices } from './useNotices';
-import { useServices } from './useServices';
-import { useStableCallback } from './useStableCallback';
-import { useTimer } from './useTimer';
 
 const AUTOSAVE_INTERVAL_MS = 300;
 

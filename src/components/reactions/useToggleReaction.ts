@@ -1,7 +1,7 @@
-import { getOwnEmoji } from '@/utils/reactions';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
 
-import { useAction } from './useAction';
-import { useServices } from './useServices';
+import { getOwnEmoji } from './reaction-groups';
 
 /** Returns a function that makes `emoji` the user's reaction, or removes it when it already is. */
 export function useToggleReaction(messageId: string): (emoji: string) => void {
