@@ -1,12 +1,8 @@
-import {
-  holdRecordButton,
-  selectAttachOption,
-  startDrag,
-  startLockedRecording,
-} from './helpers/attachment-steps';
+import { holdRecordButton, selectAttachOption, startLockedRecording } from './helpers/attachment-steps';
 import { getBubble } from './helpers/chat-steps';
 import { test as previewTest, expect } from './helpers/fixtures';
 import type { Phone } from './helpers/phone';
+import { startDrag } from './helpers/start-drag';
 import { openChat } from './helpers/steps';
 
 const test = previewTest.extend<{ phones: { deniz: Phone; elif: Phone } }>({

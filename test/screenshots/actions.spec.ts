@@ -1,3 +1,4 @@
+import { selectAttachOption } from '../e2e/helpers/attachment-steps';
 import { getBubble, sendText } from '../e2e/helpers/chat-steps';
 import { expect, test } from '../e2e/helpers/fixtures';
 import { dismissOverlay, openMenu, selectMenuItem } from '../e2e/helpers/menu-steps';
@@ -67,8 +68,7 @@ test('polls', async ({ openPhone, t }) => {
   await capturePhone(deniz, 'menu-poll');
   await dismissOverlay(deniz);
 
-  await deniz.getButton(/^(Attach|Ekle)$/).click();
-  await deniz.getButton(t('messages.kind.poll')).click();
+  await selectAttachOption(deniz, t, 'poll');
   await capturePhone(deniz, 'poll-composer');
   await getOption(1).fill('Pasta');
   await deniz.getButton(t('polls.composer.send')).click();

@@ -1,5 +1,7 @@
 import { selectAttachOption } from '../e2e/helpers/attachment-steps';
+import { getBubble, sendText } from '../e2e/helpers/chat-steps';
 import { expect, test } from '../e2e/helpers/fixtures';
+import { selectMenuItem } from '../e2e/helpers/menu-steps';
 import { openChat } from '../e2e/helpers/steps';
 import { capturePhone } from './helpers/capture-phone';
 import { uploadPicture } from './helpers/upload-picture';
@@ -48,7 +50,7 @@ test('attachment errors', async ({ openPhone, t }) => {
   await deniz.pickFile('drone-footage.mov');
   await expect(deniz.getText(t('errors.fileTooLarge'))).toBeVisible();
   await capturePhone(deniz, 'attachments-too-large');
-  await deniz.getText(t('errors.fileTooLarge')).click();
+  await expect(deniz.app.getByRole('alert')).toBeHidden();
 
   await deniz.setPermissionDenied(true);
   await selectAttachOption(deniz, t, 'camera');
@@ -63,7 +65,7 @@ test('attachment errors', async ({ openPhone, t }) => {
   await deniz.setStorageFull(true);
   await sendButton.click();
   await capturePhone(deniz, 'attachments-storage-full');
-  await deniz.getText(t('errors.storageFull')).click();
+  await expect(deniz.app.getByRole('alert')).toBeHidden();
 
   // Encoding ends within one frame unless the decoder is stalled.
   await sendButton.evaluate(() => {
@@ -71,4 +73,33 @@ test('attachment errors', async ({ openPhone, t }) => {
   });
   await sendButton.click();
   await capturePhone(deniz, 'attachments-preparing');
+});
+
+test('a photo that is quoted, pinned and forwarded', async ({ openPhone, t }) => {
+  const deniz = await openPhone('sample');
+  await openChat(deniz, 'Elif');
+  await selectMenuItem(deniz, 'Can you grab the torch too?', t('actions.menu.pin'));
+  await selectAttachOption(deniz, t, 'camera');
+  await deniz.pickFile('ridge.jpg');
+  await deniz.getButton(t('attachments.preview.send', { count: 1 })).click();
+  const photo = getBubble(deniz, t('messages.status.queued'))
+    .locator('..')
+    .getByRole('button', { name: t('attachments.openPhoto') });
+
+  await deniz.longPress(photo);
+  await capturePhone(deniz, 'menu-photo');
+  await deniz.getButton(t('actions.menu.forward')).click();
+  await capturePhone(deniz, 'forward-photo');
+  await deniz.getButton(t('common.close')).click();
+
+  await deniz.longPress(photo);
+  await deniz.getButton(t('actions.menu.pin')).click();
+  await capturePhone(deniz, 'chat-fourth-pin');
+  await expect(deniz.app.getByRole('alert')).toBeHidden();
+
+  await deniz.longPress(photo);
+  await deniz.getButton(t('actions.menu.reply')).click();
+  await capturePhone(deniz, 'chat-replying-photo');
+  await sendText(deniz, 'Tomorrow?');
+  await capturePhone(deniz, 'chat-photo-quote');
 });

@@ -1,5 +1,4 @@
 import {
-  dragRight,
   getBubble,
   getComposerInput,
   scrollMessagesBy,
@@ -8,20 +7,23 @@ import {
 } from '../e2e/helpers/chat-steps';
 import { expect, test } from '../e2e/helpers/fixtures';
 import { createGroup, getCandidate } from '../e2e/helpers/group-steps';
+import { selectMenuItem } from '../e2e/helpers/menu-steps';
+import { startDrag } from '../e2e/helpers/start-drag';
 import { connectPhones, goBack, openChat } from '../e2e/helpers/steps';
 import { capturePhone } from './helpers/capture-phone';
 
 const LONG_TEXT =
   'Take the path behind the boathouse and keep the lake on your left until the wooden bridge. '.repeat(10);
 
-test('direct chat', async ({ openScenario, page, t }) => {
+test('direct chat', async ({ openScenario, t }) => {
   const [deniz, elif] = await openScenario('sample');
   await openChat(deniz, 'Elif');
   await capturePhone(deniz, 'chat-unread');
 
-  await dragRight(getBubble(deniz, 'Can you grab the torch too?'), 120);
+  const drag = await startDrag(getBubble(deniz, 'Can you grab the torch too?'));
+  await drag.moveBy(120, 0);
   await capturePhone(deniz, 'chat-swipe');
-  await page.mouse.up();
+  await drag.release();
   await getComposerInput(deniz).fill('Got it');
   await capturePhone(deniz, 'chat-replying');
   await deniz.getButton(t('common.send')).click();
@@ -83,8 +85,7 @@ test('edited, deleted, forwarded and blocked', async ({ openPhone, t }) => {
   await expect(deniz.getText(t('actions.deletion.deleteForMe.title'))).toBeVisible();
   await deniz.getButton(t('actions.menu.deleteForMe')).click();
   await sendText(deniz, 'Wrong chat');
-  await deniz.longPress(getBubble(deniz, 'Wrong chat'));
-  await deniz.getButton(t('actions.menu.deleteForEveryone')).click();
+  await selectMenuItem(deniz, 'Wrong chat', t('actions.menu.deleteForEveryone'));
   await expect(deniz.getText(t('actions.deletion.deleteForEveryone.title'))).toBeVisible();
   await deniz.getButton(t('actions.menu.deleteForEveryone')).click();
   await deniz.longPress(getBubble(deniz, 'Got it'));
@@ -118,7 +119,7 @@ test('in range without a connection', async ({ openScenario, t }) => {
   await elif.setInRange(true);
   await sendText(deniz, 'I can see you');
   await capturePhone(deniz, 'chat-in-range');
-  await deniz.getButton(t('chat.header.connect')).click();
+  await deniz.getButton(t('nearby.connect')).click();
   await capturePhone(deniz, 'chat-connecting');
   await elif.getButton(t('nearby.incoming.decline')).click();
   await capturePhone(deniz, 'chat-declined');

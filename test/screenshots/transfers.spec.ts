@@ -1,6 +1,7 @@
 import { holdRecordButton, selectAttachOption } from '../e2e/helpers/attachment-steps';
 import { expect, test } from '../e2e/helpers/fixtures';
-import { openChat } from '../e2e/helpers/steps';
+import { createGroup, getCandidate } from '../e2e/helpers/group-steps';
+import { goBack, openChat } from '../e2e/helpers/steps';
 import { capturePhone } from './helpers/capture-phone';
 import { uploadPicture } from './helpers/upload-picture';
 
@@ -36,6 +37,11 @@ test('transfers', async ({ page, openScenario, t }) => {
   await page.getByLabel('Link').selectOption('wifi');
   await expect(deniz.getText(t('attachments.transfer.failed'))).toHaveCount(3);
   await capturePhones('failed');
+  await deniz.longPress(deniz.getButton(/trail-map/));
+  await capturePhone(deniz, 'menu-retry');
+  await deniz.getButton(t('actions.menu.info')).click();
+  await capturePhone(deniz, 'message-info-failed');
+  await goBack(deniz);
 
   await elif.setStorageFull(false);
   for (const failedCount of [2, 1, 0]) {
@@ -45,6 +51,7 @@ test('transfers', async ({ page, openScenario, t }) => {
       .click();
     await expect(deniz.getText(t('attachments.transfer.failed'))).toHaveCount(failedCount);
   }
+  await expect(elif.getText(t('attachments.transfer.storageFull'))).toHaveCount(0, { timeout: 90_000 });
   await expect(elif.getText(t('attachments.transfer.waiting'))).toHaveCount(0, { timeout: 90_000 });
   await capturePhones('done');
 
@@ -60,4 +67,28 @@ test('transfers', async ({ page, openScenario, t }) => {
   await deniz.getButton(t('attachments.preview.send', { count: 1 })).click();
   await expect(elif.app.getByRole('progressbar')).toBeVisible();
   await capturePhones('photo');
+});
+
+test('a transfer to a member who is removed', async ({ page, openScenario, t }) => {
+  const [deniz, elif] = await openScenario('sample');
+  await deniz.getButton(t('chats.newGroup')).click();
+  await getCandidate(deniz, 'Elif').click();
+  await createGroup(deniz, t, 'Ridge hike');
+  await openChat(elif, 'Ridge hike');
+  await page.getByLabel('Link').selectOption('bluetooth');
+  await selectAttachOption(deniz, t, 'file');
+  await deniz.pickFile('trail-map.pdf');
+  await expect(elif.app.getByRole('progressbar')).toBeVisible();
+
+  await deniz.getButton(t('chat.header.groupInfo')).click();
+  await deniz.getButton(/^Elif/).click();
+  await deniz.getButton(t('groups.remove.action')).click();
+  await deniz.getButton(t('groups.remove.confirm')).click();
+  await goBack(deniz);
+  await expect(elif.getText(t('attachments.transfer.damaged'))).toBeVisible();
+  await capturePhone(elif, 'transfer-damaged');
+
+  await deniz.longPress(deniz.getButton(/trail-map/));
+  await deniz.getButton(t('actions.menu.info')).click();
+  await capturePhone(deniz, 'message-info-departed');
 });

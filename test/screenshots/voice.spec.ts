@@ -22,7 +22,7 @@ test('voice', async ({ openPhone, t }) => {
 
   await deniz.longPress(deniz.getButton(t('voice.record')));
   await capturePhone(deniz, 'voice-too-short');
-  await deniz.app.getByRole('alert').click();
+  await expect(deniz.app.getByRole('alert')).toBeHidden();
 
   await startLockedRecording(deniz, t);
   await capturePhone(deniz, 'voice-locked');

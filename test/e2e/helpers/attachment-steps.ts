@@ -1,25 +1,17 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 import type { i18n } from 'i18next';
 import type { Phone } from './phone';
+import { startDrag } from './start-drag';
 
 type Translate = i18n['t'];
 
-export async function selectAttachOption(phone: Phone, t: Translate, option: 'camera' | 'library' | 'file') {
+export async function selectAttachOption(
+  phone: Phone,
+  t: Translate,
+  option: 'camera' | 'library' | 'file' | 'poll',
+) {
   await phone.getButton(t('attachments.attach')).click();
   await phone.getButton(t(`attachments.menu.${option}`)).click();
-}
-
-/** Presses the mouse button on the centre of `target`, and returns the steps that continue the gesture. */
-export async function startDrag(target: Locator) {
-  const { mouse } = target.page();
-  await target.hover();
-  const { x, y, width, height } = await target.boundingBox();
-  await mouse.down();
-  return {
-    moveBy: (deltaX: number, deltaY: number) =>
-      mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 10 }),
-    release: () => mouse.up(),
-  };
 }
 
 /** Resolves when the recording is long enough to send, with the button still held. */

@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 import type { Phone } from './phone';
+import { startDrag } from './start-drag';
 
 /** `label` is matched against the sentence that a screen reader speaks. */
 export function getBubble(phone: Phone, label: string | RegExp): Locator {
@@ -15,19 +16,10 @@ export async function sendText(phone: Phone, text: string): Promise<void> {
   await phone.getButton(/^(Send|Gönder)$/).click();
 }
 
-/** Leaves the mouse button down. */
-export async function dragRight(target: Locator, distance: number): Promise<void> {
-  await target.hover();
-  const box = await target.boundingBox();
-  if (!box) throw new Error('target has no bounding box');
-  const { mouse } = target.page();
-  await mouse.down();
-  await mouse.move(box.x + box.width / 2 + distance, box.y + box.height / 2, { steps: 4 });
-}
-
 export async function swipeRight(target: Locator): Promise<void> {
-  await dragRight(target, 120);
-  await target.page().mouse.up();
+  const drag = await startDrag(target);
+  await drag.moveBy(120, 0);
+  await drag.release();
 }
 
 export async function scrollMessagesBy(phone: Phone, distance: number): Promise<void> {
