@@ -61,11 +61,33 @@ test('opens the chat with a known person who is out of range', async () => {
   expect(await app.findByText('Out of range — messages will queue')).toBeOnTheScreen();
 });
 
-test('renders only the first rows of 100 peers', async () => {
-  const { network, app } = await renderOnboardedApp();
-  setCrowdSize(network.hub, 100);
+describe('with 100 peers', () => {
+  async function renderCrowd() {
+    const { network, app } = await renderOnboardedApp();
+    setCrowdSize(network.hub, 100);
+    await app.press('100 people nearby');
+    return app;
+  }
 
-  await app.press('100 people nearby');
+  test('renders only the first rows', async () => {
+    const app = await renderCrowd();
 
-  expect((await app.findAllByText('Available')).length).toBeLessThan(30);
+    expect((await app.findAllByText('Available')).length).toBeLessThan(30);
+  });
+
+  test('finds a person by name', async () => {
+    const app = await renderCrowd();
+
+    await app.enterText('Search', 'yusuf arslan');
+
+    expect(app.getByRole('button', { name: /^Invite/ })).toHaveAccessibleName(/^Invite Yusuf Arslan/);
+  });
+
+  test('says that no name matches', async () => {
+    const app = await renderCrowd();
+
+    await app.enterText('Search', 'Zeynep');
+
+    expect(app.getByText('Nobody found')).toBeOnTheScreen();
+  });
 });

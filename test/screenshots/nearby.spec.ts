@@ -25,6 +25,11 @@ test('a crowd, and an invite that cannot connect', async ({ page, openPhone, t }
   await sendInvite(deniz, 'Ayşe Arslan');
   await expect(deniz.getText(t('nearby.status.connectionFailed'))).toBeVisible(INVITE_RESULT_TIMEOUT);
   await capturePhone(deniz, 'nearby-connection-failed');
+
+  await deniz.app.getByRole('searchbox').fill('noor k');
+  await capturePhone(deniz, 'nearby-search');
+  await deniz.app.getByRole('searchbox').fill('Zeynep');
+  await capturePhone(deniz, 'nearby-search-no-results');
 });
 
 test('an invite without an answer', async ({ openScenario, t }) => {

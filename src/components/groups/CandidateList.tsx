@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AvailabilityBanner } from '@/components/nearby/AvailabilityBanner';
 import { InviteRow } from '@/components/nearby/InviteRow';
 import { NearbyHelp } from '@/components/nearby/NearbyHelp';
+import { NoMatchingPeople } from '@/components/nearby/NoMatchingPeople';
 import { CardList } from '@/components/ui/CardList';
 import { CardListItem } from '@/components/ui/CardListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -70,15 +71,7 @@ export function CandidateList({ selection, query }: CandidateListProps): ReactEl
 
 function NoCandidates({ hasQuery, hasMembers }: { hasQuery: boolean; hasMembers: boolean }): ReactElement {
   const { t } = useTranslation();
-  if (hasQuery) {
-    return (
-      <EmptyState
-        icon="search"
-        title={t('groups.picker.noResults.title')}
-        text={t('search.tryAnotherName')}
-      />
-    );
-  }
+  if (hasQuery) return <NoMatchingPeople />;
   return (
     <EmptyState
       icon="people"

@@ -2,6 +2,7 @@ import { buildCardSection, type CardSectionItem } from '@/components/ui/card-sec
 import type { NearbyPeer } from '@/services/connections/nearby-state';
 import type { Contact, Person } from '@/types/contact';
 import { getIdSuffixes } from '@/utils/id-suffix';
+import { matchesSearchTerms, splitSearchTerms } from '@/utils/text';
 
 type Section = 'new' | 'known' | 'outOfRange';
 
@@ -15,15 +16,21 @@ export type NearbyItem =
   CardSectionItem<Section, { key: string; person: ListedPerson }> | { type: 'help'; key: 'help' };
 
 /** Peers keep their order of discovery, so that a newcomer does not move the rows above it. */
-export function buildNearbyItems(peersById: Record<string, NearbyPeer>, contacts: Contact[]): NearbyItem[] {
+export function buildNearbyItems(
+  peersById: Record<string, NearbyPeer>,
+  contacts: Contact[],
+  query = '',
+): NearbyItem[] {
   const peers = Object.values(peersById);
   const absentContacts = contacts.filter(
     (contact) => contact.known && !contact.blocked && !(contact.installId in peersById),
   );
   const suffixes = getIdSuffixes([...peers, ...absentContacts]);
+  const terms = splitSearchTerms(query);
 
   function buildSection(section: Section, people: (NearbyPeer | Contact)[]): NearbyItem[] {
-    const rows = people.map((person) => ({
+    const matchingPeople = people.filter((person) => matchesSearchTerms(person.displayName, terms));
+    const rows = matchingPeople.map((person) => ({
       key: person.installId,
       person: {
         installId: person.installId,
