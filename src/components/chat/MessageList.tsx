@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { ScrollEdge } from '@/components/ui/ScrollEdge';
 import { useKeyboardOffset } from '@/hooks/useKeyboardOffset';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing } from '@/theme/tokens';
@@ -107,6 +108,7 @@ export function MessageList({
         // The banner scrolls with the messages, because at a large text size it would leave them no room.
         ListFooterComponent={isChatWritable(chat) ? <QueueBanner chat={chat} /> : null}
       />
+      <ScrollEdge isVisible={!isAtBottom} />
       <KeyboardStickyView offset={{ opened: useKeyboardOffset() }} style={JUMP_BUTTON_STYLE}>
         {!isAtBottom && <JumpButton unreadCount={chat.unreadCount} onPress={() => jumpToMessage(null)} />}
       </KeyboardStickyView>

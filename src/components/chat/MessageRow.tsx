@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { ReactionChips } from '@/components/reactions/ReactionChips';
 import { Avatar } from '@/components/ui/Avatar';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import type { Chat } from '@/types/chat';
 import { isChatWritable } from '@/utils/chat-status';
 
@@ -27,6 +28,7 @@ interface MessageRowProps {
 
 function BubbleLine({ chat, row, highlightKey, callbacks }: MessageRowProps): ReactElement {
   const { message } = row;
+  const isLargeText = useIsLargeText();
   const hasAvatarColumn = chat.type === 'group' && !message.isOwn;
   const canReply = isChatWritable(chat) && !message.deleted;
 
@@ -34,7 +36,7 @@ function BubbleLine({ chat, row, highlightKey, callbacks }: MessageRowProps): Re
     <View style={styles.line(row.startsCluster)}>
       {highlightKey !== null && <RowHighlight key={highlightKey} />}
       <SwipeToReply messageId={message.id} enabled={canReply} onReply={() => callbacks.onReply(message)}>
-        <View style={styles.column(message.isOwn)}>
+        <View style={styles.column(message.isOwn, isLargeText)}>
           <View style={styles.bubbleWithAvatar}>
             {hasAvatarColumn && (
               <View style={styles.avatarColumn}>
@@ -73,10 +75,10 @@ export const MessageRow = memo(
 
 const styles = StyleSheet.create((theme) => ({
   line: (startsCluster: boolean) => ({ marginTop: startsCluster ? 10 : 3 }),
-  column: (isOwn: boolean) => ({
+  column: (isOwn: boolean, isLargeText: boolean) => ({
     alignSelf: isOwn ? 'flex-end' : 'flex-start',
     alignItems: isOwn ? 'flex-end' : 'flex-start',
-    maxWidth: '84%',
+    maxWidth: isLargeText ? '92%' : '84%',
     marginHorizontal: theme.spacing.md,
   }),
   bubbleWithAvatar: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
