@@ -48,7 +48,7 @@ export function PeerRings({ identity, peers, isSearching }: PeerRingsProps): Rea
       {overflowCount > 0 && (
         <Marker {...OVERFLOW_OFFSET}>
           <View style={styles.overflow}>
-            <AppText variant="monoStrong" color="primary" maxFontSizeMultiplier={1}>
+            <AppText variant="monoStrong" color="onPrimary" maxFontSizeMultiplier={1}>
               +{overflowCount}
             </AppText>
           </View>
@@ -85,7 +85,6 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'center',
     paddingHorizontal: theme.spacing.xs,
     borderRadius: theme.radius.pill,
-    backgroundColor: theme.colors.surface,
-    boxShadow: theme.shadows.card,
+    backgroundColor: theme.colors.primary,
   },
 }));
