@@ -2,6 +2,7 @@ import { Dimensions } from 'react-native';
 
 import { getIdSuffix } from '@/utils/id-suffix';
 
+import { createPickedPhoto } from '../helpers/attachments';
 import { findBubble, renderOpenChat, sendText, waitForScroll } from '../helpers/chat-steps';
 import { createAppNetwork, renderApp, renderOnboardedApp } from '../helpers/render-app';
 import { ScriptedPeer } from '../helpers/scripted-peer';
@@ -139,6 +140,15 @@ describe('direct chat', () => {
     await app.press('Unblock');
 
     expect(await app.findByLabelText('Message')).toBeOnTheScreen();
+  });
+
+  test('a quote of a photo shows its thumbnail', async () => {
+    const { app, chatId } = await renderOpenChat();
+    const [photoId] = await app.attachments.sendPhotos(chatId, [createPickedPhoto(app)]);
+
+    app.messages.sendText(chatId, 'Tomorrow?', photoId);
+
+    expect(await app.findByTestId('message-thumbnail')).toBeOnTheScreen();
   });
 
   test('a quote says when its original is not on the phone', async () => {

@@ -52,12 +52,13 @@ test.describe('in a direct chat', () => {
   });
 
   test('a forwarded copy arrives with its mark', async () => {
+    await goBack(elif);
+    await openChat(elif, 'Lake camp');
+
     await selectMenuItem(deniz, 'grab the torch', 'Forward');
     await deniz.app.getByRole('checkbox', { name: 'Lake camp' }).click();
     await deniz.getButton('Forward').click();
 
-    await goBack(elif);
-    await openChat(elif, 'Lake camp');
     await expect(getBubble(elif, 'Deniz, Forwarded, Can you grab the torch too?')).toBeVisible();
   });
 
