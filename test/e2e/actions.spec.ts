@@ -20,7 +20,7 @@ test.describe('in a direct chat', () => {
     await deniz.getButton('Delete for everyone').click();
 
     for (const phone of [deniz, elif]) {
-      await expect(phone.getText('Message deleted')).toBeVisible();
+      await expect(getBubble(phone, 'Message deleted')).toBeVisible();
       await expect(phone.getText('Five minutes')).toHaveCount(0);
     }
   });

@@ -51,8 +51,10 @@ test('transfers', async ({ page, openScenario, t }) => {
       .click();
     await expect(deniz.getText(t('attachments.transfer.failed'))).toHaveCount(failedCount);
   }
-  await expect(elif.getText(t('attachments.transfer.storageFull'))).toHaveCount(0, { timeout: 90_000 });
-  await expect(elif.getText(t('attachments.transfer.waiting'))).toHaveCount(0, { timeout: 90_000 });
+  const pendingTransfers = deniz
+    .getText(t('attachments.transfer.waiting'))
+    .or(deniz.app.getByRole('progressbar'));
+  await expect(pendingTransfers).toHaveCount(0, { timeout: 90_000 });
   await capturePhones('done');
 
   await elif.deleteAttachmentFiles();

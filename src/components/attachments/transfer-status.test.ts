@@ -17,6 +17,7 @@ test.each([
   ['storageFull', { transfer: 'failed', failure: 'storageFull' }, {}],
   ['storageFull', {}, { hasFreeSpace: false }],
   ['damaged', { transfer: 'failed', failure: 'invalidData' }, {}],
+  ['damaged', { transfer: 'failed', failure: 'aborted' }, { isActive: true }],
   ['missing', { transfer: 'done', isFileMissing: true }, {}],
 ])('the status is %s for attachment %j and conditions %j', (expectedStatus, fields, conditions) => {
   const attachment = { ...PARTIAL_ATTACHMENT, ...fields } as Attachment;

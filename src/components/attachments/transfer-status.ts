@@ -25,8 +25,8 @@ export function getTransferStatus(
 ): TransferStatus {
   if (isFileMissing) return 'missing';
   if (transfer === 'done') return 'done';
-  if (isActive) return 'active';
   if (failure) return failure === 'storageFull' ? 'storageFull' : 'damaged';
+  if (isActive) return 'active';
   if (transfer === 'failed') return 'failed';
   if (!hasFreeSpace) return 'storageFull';
   if (arePeersInRange) return 'waiting';

@@ -30,7 +30,7 @@ export function DeleteMessageSheet({
   const cancelledNames = listCancelledRecipients(state).map((recipient) => recipient.displayName);
   const cancellationText =
     cancelledNames.length > 0 && t('actions.deletion.cancelsSending', { names: formatList(cancelledNames) });
-  // With large text, two paragraphs would push the buttons off the screen.
+  // With large text, a second paragraph would put this warning out of view.
   const isLargeText = useIsLargeText();
 
   function deleteMessage(): void {
