@@ -41,7 +41,7 @@ test.each(['Deniz', 'Işıl Çağlayan', 'ليلى', `Ada ${FAMILY_EMOJI}`])('pr
 });
 
 test('cuts a long name at a grapheme boundary', () => {
-  expect(transmitName(FAMILY_EMOJI.repeat(3))).toBe(FAMILY_EMOJI);
+  expect(transmitName(FAMILY_EMOJI.repeat(3))).toBe(`${FAMILY_EMOJI}…`);
 });
 
 test('shows an ellipsis when the first grapheme does not fit', () => {

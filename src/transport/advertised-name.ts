@@ -1,7 +1,7 @@
 import { base64urlnopad } from '@scure/base';
 
 import { formatUuid, parseUuid } from '@/protocol/ids';
-import { hasVisibleCharacter, sanitizeLine, truncateToBytes } from '@/utils/text';
+import { countUtf8Bytes, hasVisibleCharacter, sanitizeLine, truncateToBytes } from '@/utils/text';
 
 import { ADVERTISED_NAME_VERSION, MAX_ADVERTISED_NAME_BYTES } from './constants';
 
@@ -9,19 +9,20 @@ import { ADVERTISED_NAME_VERSION, MAX_ADVERTISED_NAME_BYTES } from './constants'
 export interface DiscoveryInfo {
   /** The installId. */
   iid: string;
-  /** The display name. After decoding it can be a prefix of the full name. */
+  /** The display name. A long one is shortened, and then ends with an ellipsis. */
   n: string;
 }
 
 /** 16 bytes in base64url. The last character holds two bits of the id and four zero bits. */
 const ENCODED_ID = /^[\w-]{21}[AQgw]/;
 const BONJOUR_CONFLICT_SUFFIX = / \(\d+\)$/;
-/** Stands for a name whose first grapheme does not fit. */
 const ELLIPSIS = '…';
 
 export function encodeAdvertisedName({ iid, n }: DiscoveryInfo): string {
   const header = ADVERTISED_NAME_VERSION + base64urlnopad.encode(parseUuid(iid));
-  return header + truncateToBytes(n, MAX_ADVERTISED_NAME_BYTES - header.length);
+  const maxNameBytes = MAX_ADVERTISED_NAME_BYTES - header.length;
+  if (countUtf8Bytes(n) <= maxNameBytes) return header + n;
+  return header + truncateToBytes(n, maxNameBytes - countUtf8Bytes(ELLIPSIS)) + ELLIPSIS;
 }
 
 /** Returns null when `advertisedName` is malformed or has another version. */
