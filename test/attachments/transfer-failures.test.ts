@@ -111,6 +111,22 @@ test("fails the recipient's copy when the sender's file is missing", async () =>
   expect(getAttachment(recipient, messageId)).toMatchObject({ transfer: 'failed', failure: 'aborted' });
 });
 
+test("clears the recipient's failure while a retried file waits behind another", async () => {
+  const { network, sender, recipient, chatId } = await createConnectedPair({ linkProfile: 'bluetooth' });
+  const bytes = createTestBytes(100);
+  const messageId = await sendTestFile(sender, chatId, { bytes });
+  const { uri } = getAttachment(sender, messageId);
+  sender.device.fileSystem.deleteFile(uri);
+  await network.settleTraffic();
+  sender.device.fileSystem.writeFile(uri, bytes);
+  await sendTestFile(sender, chatId, { bytes: createTestBytes(1_000_000) });
+
+  sender.messages.retryMessage(messageId);
+  await network.settleTraffic();
+
+  expect(getAttachment(recipient, messageId)).toMatchObject({ transfer: 'pending', failure: null });
+});
+
 test("does not fail the recipient's copy of a file that waits behind another after a reconnection", async () => {
   const { network, sender, recipient, chatId } = await createConnectedPair({ linkProfile: 'bluetooth' });
   await sendTestFile(sender, chatId, { bytes: createTestBytes(1_000_000) });

@@ -38,6 +38,8 @@ export class AttachmentReceiver {
   /** Answers a stored `msg` envelope, or a duplicate of it, with the offset to send from. */
   acknowledgeEnvelope(messageId: string): void {
     const file = this.findIncompleteFile(messageId);
+    // The sender has retried, but its first chunk can wait behind another file.
+    if (file?.failure === 'aborted') this.saveState(file, false, null);
     if (file) this.acknowledgeStoredBytes(file);
     else this.sendAcknowledgement({ status: 'delivered', envelopeIds: [messageId] });
   }
