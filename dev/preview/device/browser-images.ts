@@ -1,4 +1,5 @@
 import type { ImageEncoder, ImageFile } from '@/platform/interfaces';
+import { AppError } from '@/utils/app-error';
 import type { FakeFileSystem } from '../../fakes/fake-file-system';
 import type { ExternalFile } from '../../fakes/fake-sharing';
 import { drawJpeg } from '../../samples/draw-jpeg';
@@ -8,7 +9,9 @@ const EMPTY_IMAGE_URI = 'data:image/jpeg,';
 
 /** The browser applies the EXIF orientation. */
 function decodeImage(bytes: Uint8Array): Promise<ImageBitmap> {
-  return createImageBitmap(new Blob([new Uint8Array(bytes)]));
+  return createImageBitmap(new Blob([new Uint8Array(bytes)])).catch((cause: unknown) => {
+    throw new AppError('imageUnreadable', `bytes of length ${bytes.length} are not an image`, { cause });
+  });
 }
 
 /** Copies a picture into the cache directory, as a picker does. */
