@@ -37,13 +37,13 @@ test('adds the day to a time that is not today', () => {
 });
 
 test.each([
-  [0, '0 B'],
-  [999, '999 B'],
-  [1024, '1 KB'],
-  [1_048_575, '1 MB'],
-  [8_808_038, '8.4 MB'],
-  [15 * 1_048_576, '15 MB'],
-  [193_200_000, '184 MB'],
+  [0, '0\u00A0B'],
+  [999, '999\u00A0B'],
+  [1024, '1\u00A0KB'],
+  [1_048_575, '1\u00A0MB'],
+  [8_808_038, '8.4\u00A0MB'],
+  [15 * 1_048_576, '15\u00A0MB'],
+  [193_200_000, '184\u00A0MB'],
 ])('formats %d bytes as %s', (sizeBytes, expected) => {
   expect(english.formatSize(sizeBytes)).toBe(expected);
 });
@@ -57,7 +57,7 @@ test.each([
 
 test('writes numbers in the Turkish notation', () => {
   expect(turkish.formatCount(2418)).toBe('2.418');
-  expect(turkish.formatSize(8_808_038)).toBe('8,4 MB');
+  expect(turkish.formatSize(8_808_038)).toBe('8,4\u00A0MB');
   expect(turkish.formatPercent(0.64)).toBe('%64');
 });
 

@@ -13,7 +13,7 @@ export interface NumberFormatters {
   formatDuration: (durationMs: number) => string;
 }
 
-function formatDuration(durationMs: number): string {
+export function formatDuration(durationMs: number): string {
   const totalSeconds = Math.floor(durationMs / 1000);
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
@@ -29,7 +29,7 @@ export function createNumberFormatters(language: string): NumberFormatters {
       value /= BYTES_PER_KILOBYTE;
       unitIndex += 1;
     }
-    return `${decimalFormat.format(value < 100 ? value : Math.round(value))} ${SIZE_UNITS[unitIndex]}`;
+    return `${decimalFormat.format(value < 100 ? value : Math.round(value))}\u00A0${SIZE_UNITS[unitIndex]}`;
   }
 
   return {

@@ -93,7 +93,7 @@ test('a locked recording can be sent after an interruption', async ({ phones: { 
 
   await deniz.getButton('Send voice message').click();
 
-  await expect(getBubble(elif, /^Deniz, Voice message/)).toBeVisible();
+  await expect(getBubble(elif, /^Deniz, Voice message, 0:\d\d/)).toBeVisible();
 });
 
 test('a drag on the scrubber seeks and does not start a reply', async ({ openPhone }) => {

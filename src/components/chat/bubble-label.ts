@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { describeMessage } from '@/i18n/describe-message';
+import { formatDuration } from '@/i18n/number-formatters';
 import type { Message } from '@/types/message';
 import { joinLabel } from '@/utils/join-label';
 
@@ -15,10 +16,12 @@ function describeQuote(t: TFunction, { replyToId, replyTo }: Message): string | 
 
 function describeContent(t: TFunction, message: Message): string {
   if (message.deleted) return t('messages.deleted');
+  const durationMs = message.attachment?.durationMs;
   return joinLabel(
     message.forwarded && t('chat.forwarded'),
     describeQuote(t, message),
     message.kind !== 'text' && t(`messages.kind.${message.kind}`),
+    durationMs !== undefined && formatDuration(durationMs),
     message.text ?? message.previewText,
     message.editedAt !== null && t('chat.edited'),
   );
