@@ -31,6 +31,10 @@ function createAppProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: '100%',
+  // A worker retains the React Native modules of each test file that it has run.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
