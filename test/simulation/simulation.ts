@@ -12,6 +12,8 @@ export class Simulation {
   /** The installIds that may leave a group or be removed from one. */
   readonly departureCandidateIds = new Set<string>();
   private textCount = 0;
+  private isRestarting = false;
+  private readonly deferredChecks: (() => void)[] = [];
 
   constructor(
     readonly network: DeviceNetwork,
@@ -26,6 +28,22 @@ export class Simulation {
     const phone = this.phones.find((candidate) => candidate.installId === installId);
     if (!phone) throw new Error(`No phone has installId ${installId}`);
     return phone;
+  }
+
+  async restartPhone(phone: SimulatedPhone): Promise<void> {
+    this.isRestarting = true;
+    try {
+      await this.network.restartPhone(phone);
+    } finally {
+      this.isRestarting = false;
+    }
+    for (const check of this.deferredChecks.splice(0)) check();
+  }
+
+  /** A restarting phone's database is closed, so `check` then runs after the restart, at the same simulated time. */
+  runCheck(check: () => void): void {
+    if (this.isRestarting) this.deferredChecks.push(check);
+    else check();
   }
 
   /** No result contains another result. */

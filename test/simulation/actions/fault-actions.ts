@@ -75,7 +75,7 @@ export const FAULT_ACTIONS = {
     3,
     (phone) => [phone],
     async ({ simulation, phone }) => {
-      await simulation.network.restartPhone(phone);
+      await simulation.restartPhone(phone);
       monitorStatuses(simulation, phone);
     },
   ),

@@ -65,7 +65,8 @@ export function monitorStatuses(simulation: Simulation, phone: SimulatedPhone): 
     try {
       for (const messageId of messageIds) {
         const message = simulation.model.messages.get(messageId);
-        if (message?.senderId === phone.installId) checkStatusesAreNotAhead(simulation, message);
+        if (message?.senderId !== phone.installId) continue;
+        simulation.runCheck(() => checkStatusesAreNotAhead(simulation, message));
       }
     } catch (error) {
       phone.device.system.logError(error);
